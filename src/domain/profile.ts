@@ -19,9 +19,17 @@ export interface Profile extends ProfileFields {
 export type DateFieldKey = 'day' | 'month' | 'year';
 export type DateFields = Record<DateFieldKey, string>;
 
-export type NameError = 'nameEmpty' | 'nameTooLong';
-export type BirthDateError =
-  'dateIncomplete' | 'yearNotFourDigits' | 'dateNonexistent' | 'dateBefore1900' | 'dateAfterToday';
+export const NAME_ERRORS = ['nameEmpty', 'nameTooLong'] as const;
+export const BIRTH_DATE_ERRORS = [
+  'dateIncomplete',
+  'yearNotFourDigits',
+  'dateNonexistent',
+  'dateBefore1900',
+  'dateAfterToday',
+] as const;
+
+export type NameError = (typeof NAME_ERRORS)[number];
+export type BirthDateError = (typeof BIRTH_DATE_ERRORS)[number];
 
 const MAXIMUM_NAME_CODE_POINTS = 40;
 

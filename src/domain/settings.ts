@@ -74,8 +74,12 @@ export function createManualLocationSettings({ lat, lon }: Coordinates): Locatio
 export function getManualCoordinates({
   manualLat,
   manualLon,
-}: LocationSettings): Coordinates | null {
+}: Pick<LocationSettings, 'manualLat' | 'manualLon'>): Coordinates | null {
   return manualLat === null || manualLon === null ? null : { lat: manualLat, lon: manualLon };
+}
+
+export function getCoordinates(settings: LocationSettings): Coordinates | null {
+  return settings.locationMode === 'list' ? settings.locationCity : getManualCoordinates(settings);
 }
 
 /** The rhythms of the groups that are switched on, including hidden ones. */

@@ -1,0 +1,11 @@
+type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
+
+/** Runs tasks one at a time, in call order. A rejection reaches only that task's caller. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

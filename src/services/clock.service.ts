@@ -1,0 +1,5 @@
+export interface ClockService {
+  getCurrentInstant: () => Date;
+  /** An IANA time zone name. */
+  getTimeZone: () => string;
+}
