@@ -7,6 +7,8 @@
   --font-medium: 'Inter_500Medium';
   --font-semibold: 'Inter_700Bold';
   --font-bold: 'Inter_700Bold';
+  --field-radius: 1rem;
+  --breakpoint-xs: 22.5rem;
 }
 
 /* These replace the HeroUI tokens whose defaults give text less than 4.5:1 contrast. */
