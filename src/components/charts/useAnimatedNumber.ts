@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const TIMING = { duration: 550, easing: Easing.out(Easing.cubic) };
+
+/** A shared value that starts at 0 and animates to each `targetValue`. */
+export function useAnimatedNumber(targetValue: number): SharedValue<number> {
+  const animatedValue = useSharedValue(0);
+  useEffect(() => animatedValue.set(withTiming(targetValue, TIMING)), [animatedValue, targetValue]);
+  return animatedValue;
+}

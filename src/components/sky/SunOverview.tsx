@@ -1,0 +1,54 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SunDay } from '@/hooks/useSunDay';
+import { describeDaylight } from '@/lib/skyDescriptions';
+import { SKY_COLORS } from '@/theme/skyColors';
+
+import { Caption, Title } from '../Text';
+import { Touchable } from '../Touchable';
+import { SkyEvent, SkyEventRow } from './SkyEvent';
+import { SunArc } from './SunArc';
+
+interface SunOverviewProps {
+  sunDay: SunDay;
+  /** Names the action of pressing the heading. */
+  actionLabel: string;
+  onPress: () => void;
+}
+
+/** The location, the sun's arc, sunrise and sunset, as content of a `SkySurface`. */
+export function SunOverview({ sunDay, actionLabel, onPress }: SunOverviewProps) {
+  const { t } = useTranslation();
+  const { location, sunTimes, instant, formatEvent } = sunDay;
+  const daylight = describeDaylight(t, sunTimes);
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${actionLabel}: ${location.name}, ${daylight}`}
+        onPress={onPress}
+        className="flex-row items-center gap-3"
+      >
+        <View className="flex-1">
+          <Title className="text-white">{location.name}</Title>
+          <Caption className="text-white/90">{daylight}</Caption>
+        </View>
+        <ChevronRight size={22} color={SKY_COLORS.text} />
+      </Touchable>
+      <SunArc
+        coordinates={location.coordinates}
+        solarNoon={sunTimes.solarNoon}
+        instant={instant}
+        spokenSummary={t('sky.arcSummary', { time: formatEvent(sunTimes.solarNoon) })}
+      />
+      <SkyEventRow>
+        <SkyEvent icon={Sunrise} label={t('sky.sunrise')} time={formatEvent(sunTimes.sunrise)} />
+        <SkyEvent icon={Sunset} label={t('sky.sunset')} time={formatEvent(sunTimes.sunset)} />
+      </SkyEventRow>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAppData } from '@/contexts/useAppData';
+import { useClock } from '@/contexts/useClock';
+import { useServices } from '@/contexts/useServices';
+import { resolveProfile } from '@/domain/appData';
+import { createContentContext } from '@/lib/contentContext';
+import { logError } from '@/lib/logError';
+import { planNotifications } from '@/lib/notificationPlan';
+
+import { useErrorToast } from './useErrorToast';
+
+/** Keeps the scheduled notifications consistent with the committed data and the clock. */
+export function useNotificationSync(): void {
+  const services = useServices();
+  const { notifications, system } = services;
+  const appData = useAppData();
+  const clock = useClock();
+  const showErrorToast = useErrorToast();
+  const { notifyEnabled, notifyTime, notifyCriticalOnly, notifyProfileId, language } =
+    appData.settings;
+  const profile = resolveProfile(appData, notifyProfileId);
+
+  const syncSchedule = useEffectEvent(() => {
+    const context = createContentContext(services, language);
+    const { t } = context;
+    if (notifyEnabled) notifications.registerChannel(t('notification.daily')).catch(logError);
+    notifications
+      .replaceSchedule(planNotifications(appData, context))
+      .catch((error: unknown) => showErrorToast(t('errors.schedule'), error));
+  });
+
+  useEffect(() => {
+    syncSchedule();
+  }, [profile, notifyEnabled, notifyTime, notifyCriticalOnly, language, clock]);
+
+  useEffect(() => system.subscribeToForeground(() => syncSchedule()), [system]);
+}
