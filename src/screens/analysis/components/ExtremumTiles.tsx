@@ -1,0 +1,56 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppearingView } from '@/components/AppearingView';
+import { InlineValues } from '@/components/rhythms/InlineValues';
+import { Caption, DenseText, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormatter } from '@/contexts/useFormatter';
+import { useTheme } from '@/contexts/useTheme';
+import { calculateBiorhythm } from '@/domain/biorhythm';
+import { findNextAverageExtrema } from '@/domain/forecast';
+import { describeBiorhythm } from '@/lib/descriptions';
+import { formatValue } from '@/lib/numberFormat';
+
+import type { ForecastProps } from './forecastProps';
+
+export function ExtremumTiles({ birthDate, startDate, onSelectDate }: ForecastProps) {
+  const { t } = useTranslation();
+  const { formatWeekdayDate, formatShortWeekdayDate } = useFormatter();
+  const { colors, isLargeText } = useTheme();
+  const { maximumDate, minimumDate } = findNextAverageExtrema(birthDate, startDate);
+  const tiles = [
+    { title: t('analysis.nextMaximum'), date: maximumDate, icon: TrendingUp },
+    { title: t('analysis.nextMinimum'), date: minimumDate, icon: TrendingDown },
+  ];
+
+  return (
+    <AppearingView>
+      <View className={isLargeText ? 'gap-4' : 'flex-row gap-3'}>
+        {tiles.map(({ title, date, icon: Icon }) => {
+          const biorhythm = calculateBiorhythm(birthDate, date);
+          return (
+            <Touchable
+              key={title}
+              aria-label={`${title}: ${formatWeekdayDate(date)}, ${describeBiorhythm(t, biorhythm)}`}
+              onPress={() => onSelectDate(date)}
+              className={`gap-1 rounded-3xl bg-surface p-3.5 shadow-surface ${isLargeText ? '' : 'flex-1'}`}
+            >
+              <View className="flex-row items-center gap-1.5">
+                <Icon size={15} color={colors.muted} />
+                <Caption className="shrink text-xs">{title}</Caption>
+              </View>
+              <DenseText size={28} className="font-bold tabular-nums">
+                {formatValue(biorhythm.average)}
+              </DenseText>
+              <Text className="font-medium">{formatShortWeekdayDate(date)}</Text>
+              <InlineValues biorhythm={biorhythm} isCompact />
+            </Touchable>
+          );
+        })}
+      </View>
+    </AppearingView>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { convertXToDay, type Viewport } from '@/lib/charts/plot';
+import {
+  areLabelsStale,
+  clampViewport,
+  DEFAULT_SPAN_DAYS,
+  FIRST_DAY,
+  getMaximumStartDay,
+  getTodayViewport,
+  panViewport,
+  zoomViewport,
+} from '@/lib/charts/viewport';
+
+interface ChartViewportOptions {
+  plotWidth: number;
+  onTapDay: (day: number) => void;
+  onTouchChange: (isTouching: boolean) => void;
+}
+
+const INITIAL_VIEWPORT = getTodayViewport(DEFAULT_SPAN_DAYS);
+const TIMING = { duration: 400 };
+const TAP_MAXIMUM_DISTANCE = 10;
+
+/** The chart's viewport and the gestures that move it. Both run on the UI thread. */
+export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartViewportOptions) {
+  const startDay = useSharedValue(INITIAL_VIEWPORT.startDay);
+  const spanDays = useSharedValue(INITIAL_VIEWPORT.spanDays);
+  const publishedViewport = useSharedValue(INITIAL_VIEWPORT);
+  const [labelViewport, setLabelViewport] = useState(INITIAL_VIEWPORT);
+
+  const getViewport = () => {
+    'worklet';
+    return clampViewport({ startDay: startDay.get(), spanDays: spanDays.get() });
+  };
+
+  const setViewport = (nextViewport: Viewport) => {
+    'worklet';
+    startDay.set(nextViewport.startDay);
+    spanDays.set(nextViewport.spanDays);
+  };
+
+  const publishViewport = () => {
+    'worklet';
+    publishedViewport.set(getViewport());
+    scheduleOnRN(setLabelViewport, getViewport());
+  };
+
+  const viewport = useDerivedValue(getViewport);
+
+  useAnimatedReaction(
+    () => viewport.get(),
+    (currentViewport) => {
+      if (areLabelsStale(publishedViewport.get(), currentViewport)) publishViewport();
+    },
+  );
+
+  const pan = Gesture.Pan()
+    .withTestId('chart-pan')
+    .averageTouches(true)
+    .onBegin(() => {
+      cancelAnimation(startDay);
+      cancelAnimation(spanDays);
+      scheduleOnRN(onTouchChange, true);
+    })
+    .onChange(({ changeX }) => setViewport(panViewport(getViewport(), changeX / plotWidth)))
+    .onEnd(({ velocityX }) => {
+      const velocityFactor = spanDays.get() / plotWidth;
+      const clamp: [number, number] = [FIRST_DAY, getMaximumStartDay(spanDays.get())];
+      startDay.set(withDecay({ velocity: -velocityX, velocityFactor, clamp }, publishViewport));
+    })
+    .onFinalize(() => {
+      publishViewport();
+      scheduleOnRN(onTouchChange, false);
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('chart-pinch')
+    .onChange(({ scaleChange, focalX }) =>
+      setViewport(zoomViewport(getViewport(), scaleChange, focalX / plotWidth)),
+    )
+    .onEnd(() => publishViewport());
+
+  const tap = Gesture.Tap()
+    .withTestId('chart-tap')
+    .maxDistance(TAP_MAXIMUM_DISTANCE)
+    .onEnd(({ x }, isSuccessful) => {
+      if (isSuccessful) scheduleOnRN(onTapDay, convertXToDay(x, getViewport(), plotWidth));
+    });
+
+  const animateViewport = (getTarget: (currentViewport: Viewport) => Viewport) => {
+    const target = getTarget(getViewport());
+    startDay.set(withTiming(target.startDay, TIMING, publishViewport));
+    spanDays.set(withTiming(target.spanDays, TIMING, publishViewport));
+  };
+
+  return {
+    /** Changes on every frame. */
+    viewport,
+    /** React's copy of `viewport`: updated at rest, and whenever the labels become stale. */
+    labelViewport,
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    animateViewport,
+  };
+}
