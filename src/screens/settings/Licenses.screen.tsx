@@ -1,0 +1,31 @@
+import { Card } from 'heroui-native/card';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import licenses from '@/assets/licenses.json';
+import { Caption, Text } from '@/components/Text';
+import { ScreenLayout } from '@/layouts/Screen.layout';
+import { useContentStyle } from '@/layouts/useContentStyle';
+
+export function LicensesScreen() {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle({ hasFooter: false });
+
+  return (
+    <ScreenLayout title={t('about.licenses')} isScrollable={false}>
+      <FlatList
+        data={licenses}
+        keyExtractor={({ packageNames }) => packageNames.join()}
+        contentContainerStyle={[contentStyle, { gap: 16 }]}
+        initialNumToRender={2}
+        tabIndex={0}
+        renderItem={({ item: { packageNames, copyrights, terms } }) => (
+          <Card className="gap-3">
+            <Text className="font-medium text-sm">{packageNames.join(', ')}</Text>
+            <Caption className="text-xs">{[...copyrights, '', terms].join('\n').trim()}</Caption>
+          </Card>
+        )}
+      />
+    </ScreenLayout>
+  );
+}

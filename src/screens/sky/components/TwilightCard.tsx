@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ContentCard } from '@/components/ContentCard';
+import { useTwilightRows } from '@/components/sky/useTwilightRows';
+import { TableHeader, TableRow } from '@/components/TableRow';
+import { Caption, Title } from '@/components/Text';
+import type { SunDay } from '@/hooks/useSunDay';
+import { TWILIGHT_COLORS } from '@/theme/skyColors';
+
+const COLUMN_WIDTH = 70;
+
+export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
+  const { t } = useTranslation();
+  const rows = useTwilightRows(sunDay);
+
+  return (
+    <ContentCard className="gap-3">
+      <TableHeader
+        title={<Title>{t('twilight.title')}</Title>}
+        columnNames={[t('twilight.dawn'), t('twilight.dusk')]}
+        columnWidth={COLUMN_WIDTH}
+      />
+      {rows.map(({ key, name, dawn, dusk, absenceNote, spokenLabel }) => (
+        <View key={key} className="gap-0.5">
+          <TableRow
+            symbol={
+              <View
+                className="h-5 w-2 rounded-full"
+                style={{ backgroundColor: TWILIGHT_COLORS[key] }}
+              />
+            }
+            label={name}
+            cells={[dawn, dusk]}
+            columnWidth={COLUMN_WIDTH}
+            spokenLabel={spokenLabel}
+          />
+          {absenceNote && <Caption className="pl-4 text-xs">{absenceNote}</Caption>}
+        </View>
+      ))}
+    </ContentCard>
+  );
+}
