@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getAdjustableProps } from '@/components/charts/adjustableProps';
+import { RingSymbol } from '@/components/charts/Legend';
+import { type ChartPoint, LineChart } from '@/components/charts/LineChart';
+import { CardHeader, CardValue, ContentCard } from '@/components/ContentCard';
+import { ListRow } from '@/components/list/ListRow';
+import { useFormatter } from '@/contexts/useFormatter';
+import { useTheme } from '@/contexts/useTheme';
+import { addCalendarDays } from '@/domain/calendarDate';
+import { calculateOverallDailyMatch } from '@/domain/compatibility';
+import { clampValue, createRange } from '@/domain/math';
+import { PRIMARY_KEYS } from '@/domain/rhythms';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { createInterpolatedCurve } from '@/lib/charts/curve';
+import { convertPercentToValue, convertXToDay } from '@/lib/charts/plot';
+import { formatPercent } from '@/lib/numberFormat';
+
+import type { ProfilePair } from '../hooks/useComparedProfiles';
+
+const RANGE = { startDay: 0, spanDays: 30 };
+
+export function MatchForecastCard({ pair: { date, first, second } }: { pair: ProfilePair }) {
+  const { t } = useTranslation();
+  const { formatDayAndMonth, formatShortWeekdayDate } = useFormatter();
+  const { colors, seriesColors } = useTheme();
+  const { width, onLayout } = useLayoutSize();
+  const [selectedDay, setSelectedDay] = useState(0);
+
+  const calculateMatch = (day: number) =>
+    calculateOverallDailyMatch(first.dayIndex + day, second.dayIndex + day, PRIMARY_KEYS);
+  const formatDay = (day: number) => formatShortWeekdayDate(addCalendarDays(date, day));
+  const createPoint = (day: number, color: string, shape: ChartPoint['shape']) => ({
+    day,
+    value: convertPercentToValue(calculateMatch(day)),
+    color,
+    shape,
+  });
+
+  const matches = createRange(0, RANGE.spanDays - 1).map(calculateMatch);
+  const extremes = [
+    {
+      title: t('comparison.bestDay'),
+      day: matches.indexOf(Math.max(...matches)),
+      color: colors.success,
+    },
+    {
+      title: t('comparison.weakestDay'),
+      day: matches.indexOf(Math.min(...matches)),
+      color: colors.warning,
+    },
+  ];
+  const title = t('comparison.nextDays', { dayCount: RANGE.spanDays });
+  const selectedMatch = formatPercent(calculateMatch(selectedDay));
+  const tap = Gesture.Tap()
+    .withTestId('match-tap')
+    .runOnJS(true)
+    .onEnd(({ x }) =>
+      setSelectedDay(clampValue(convertXToDay(x, RANGE, width), 0, RANGE.spanDays - 1)),
+    );
+
+  return (
+    <ContentCard className="gap-2 pb-1">
+      <CardHeader
+        title={title}
+        caption={t('comparison.dailyMatchOn', { date: formatDay(selectedDay) })}
+      >
+        <CardValue>{selectedMatch}</CardValue>
+      </CardHeader>
+      <GestureDetector gesture={tap}>
+        <View
+          collapsable={false}
+          onLayout={onLayout}
+          {...getAdjustableProps({
+            label: title,
+            range: RANGE,
+            selectedDay,
+            spokenValue: `${formatDay(selectedDay)}, ${selectedMatch}`,
+            onSelectDay: setSelectedDay,
+          })}
+        >
+          <LineChart
+            height={150}
+            viewport={RANGE}
+            series={[
+              {
+                key: 'match',
+                curve: createInterpolatedCurve(matches.map(convertPercentToValue), 0, 1),
+                color: seriesColors.average,
+              },
+            ]}
+            points={[
+              createPoint(selectedDay, seriesColors.average, 'dot'),
+              ...extremes.map(({ day, color }) => createPoint(day, color, 'ring')),
+            ]}
+            markedDay={selectedDay}
+            tickCount={5}
+            getTickLabel={(day) => formatDayAndMonth(addCalendarDays(date, day))}
+            spokenSummary={title}
+          />
+        </View>
+      </GestureDetector>
+      <View className="-mx-4">
+        {extremes.map(({ title: extremeTitle, day, color }) => (
+          <ListRow
+            key={extremeTitle}
+            prefix={<RingSymbol color={color} />}
+            title={extremeTitle}
+            description={formatDay(day)}
+            value={formatPercent(calculateMatch(day))}
+            onPress={() => setSelectedDay(day)}
+          />
+        ))}
+      </View>
+    </ContentCard>
+  );
+}
