@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
-const typescriptEslint = require('typescript-eslint');
 const { readdirSync } = require('node:fs');
+const typescriptEslint = require('typescript-eslint');
 
 /** Directories of src/, lowest layer first. A directory imports only its own and lower layers. */
 const LAYERS = [
@@ -43,10 +43,10 @@ const barrelImports = ['heroui-native', 'lucide-react-native', 'date-fns', 'date
   }),
 );
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 
 module.exports = defineConfig(
-  { ignores: ['android', 'ios', 'build', '**/.expo', '**/uniwind-types.d.ts'] },
+  { ignores: ['android', 'ios', '**/build', '**/.expo', '**/uniwind-types.d.ts'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
@@ -68,7 +68,7 @@ module.exports = defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },

@@ -1,0 +1,45 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+
+import { deviceClock } from '@/adapters/deviceClock';
+import { expoLocale } from '@/adapters/expoLocale';
+import type { Services } from '@/services/services';
+
+import { parameters } from './parameters';
+import { Preview } from './Preview';
+import { BrowserDateTimeDialog } from './standIns/BrowserDateTimeDialog';
+import { browserFiles } from './standIns/files';
+import { launcherNotifications, launcherWidgets } from './standIns/launcher';
+import { createPreviewRepository } from './standIns/repository';
+import { browserSystem } from './standIns/system';
+import './preview.css';
+
+async function createServices(): Promise<Services> {
+  return {
+    repository: await createPreviewRepository(),
+    clock: deviceClock,
+    locale: expoLocale,
+    notifications: launcherNotifications,
+    widgets: launcherWidgets,
+    files: browserFiles,
+    system: browserSystem,
+    DateTimeDialog: BrowserDateTimeDialog,
+  };
+}
+
+const servicesPromise = createServices();
+
+function LoadedPreview() {
+  return <Preview services={use(servicesPromise)} />;
+}
+
+document.documentElement.dataset.frame = parameters.frame;
+document.documentElement.style.setProperty('--font-scale', String(parameters.fontScale));
+
+registerRootComponent(() => (
+  <Suspense>
+    <LoadedPreview />
+  </Suspense>
+));
