@@ -11,15 +11,16 @@
   --breakpoint-xs: 22.5rem;
 }
 
-/* These replace the HeroUI tokens whose defaults give text less than 4.5:1 contrast. */
+/* These replace HeroUI tokens: text needs 4.5:1 contrast, and controls must stand out in sheets. */
 @layer theme {
   :root {
     @variant light {
       --accent: #0869d4;
       --muted: #5f5f68;
-      --warning: #c2410c;
+      --warning: #ea580c;
+      --default: #e8e8eb;
+      --surface-secondary: #f4f4f5;
       --danger: #cc1f30;
-      --danger-foreground: #ffffff;
       --backdrop: rgba(0, 0, 0, 0.4);
       --surface-shadow: 0 1px 2px 0 rgba(0, 0, 0, 0.05);
     }
@@ -28,8 +29,9 @@
       --accent: #0a70e0;
       --muted: #a8a8b1;
       --warning: #fb8a2e;
-      --danger: #ff7078;
-      --danger-foreground: #18181b;
+      --danger: #db2f3c;
+      --default: #313136;
+      --surface-secondary: #222226;
       --backdrop: rgba(0, 0, 0, 0.65);
       --surface-shadow: 0 1px 2px 0 rgba(0, 0, 0, 0.4);
     }

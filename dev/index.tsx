@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+import { BackHandler } from 'react-native';
 
 import { deviceClock } from '@/adapters/deviceClock';
 import { expoLocale } from '@/adapters/expoLocale';
@@ -28,6 +29,9 @@ async function createServices(): Promise<Services> {
     DateTimeDialog: BrowserDateTimeDialog,
   };
 }
+
+// A browser has no Android back button, and react-native-web logs an error when a dialog asks for it.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 const servicesPromise = createServices();
 

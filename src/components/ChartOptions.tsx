@@ -55,7 +55,7 @@ function RhythmToggle({ rhythmKey }: { rhythmKey: RhythmKey }) {
       role="checkbox"
       aria-checked={isVisible}
       onPress={toggleRhythm}
-      className={`flex-row items-center gap-1.5 rounded-full border px-3 ${isVisible ? 'border-accent/50 bg-accent-soft' : 'border-dashed border-separator'}`}
+      className={`grow flex-row items-center justify-center gap-1 rounded-full border px-2 ${isVisible ? 'border-accent/50 bg-accent-soft' : 'border-dashed border-separator'}`}
     >
       <SeriesIcon seriesKey={rhythmKey} size={16} />
       <Text className={`font-medium text-sm ${isVisible ? '' : 'text-muted line-through'}`}>

@@ -39,7 +39,13 @@ export function FormInput({ label, isInvalid, ...props }: FormInputProps) {
 /** Renders nothing if `message` is null. */
 export function FormError({ message }: { message: string | null }) {
   return (
-    <FieldError accessible role="alert" aria-live="polite" isInvalid={message !== null}>
+    <FieldError
+      accessible
+      role="alert"
+      aria-live="polite"
+      isInvalid={message !== null}
+      classNames={{ text: 'px-1.5 text-danger-soft-foreground' }}
+    >
       {message}
     </FieldError>
   );

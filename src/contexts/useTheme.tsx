@@ -15,7 +15,7 @@ interface Theme {
   scheme: ColorScheme;
   /** HeroUI tokens, for SVG and icon props that take no class name. */
   colors: Record<
-    'foreground' | 'muted' | 'surface' | 'border' | 'accent' | 'onAccent' | 'success' | 'warning',
+    'foreground' | 'muted' | 'surface' | 'border' | 'accent' | 'onAccent' | 'warning',
     string
   >;
   seriesColors: SeriesColors;
@@ -37,20 +37,19 @@ export function ThemeProvider({
   useLayoutEffect(() => Uniwind.setTheme(appearance), [appearance]);
   const scheme = useUniwind().theme === 'dark' ? 'dark' : 'light';
   const fontScale = useForegroundValue(useServices().system.getFontScale);
-  const [foreground, muted, surface, border, accent, onAccent, success, warning] = useThemeColor([
+  const [foreground, muted, surface, border, accent, onAccent, warning] = useThemeColor([
     'foreground',
     'muted',
     'surface',
     'border',
     'accent-soft-foreground',
     'accent-foreground',
-    'success-soft-foreground',
     'warning-soft-foreground',
   ]);
 
   const theme: Theme = {
     scheme,
-    colors: { foreground, muted, surface, border, accent, onAccent, success, warning },
+    colors: { foreground, muted, surface, border, accent, onAccent, warning },
     seriesColors: getSeriesColors(paletteId, scheme),
     denseFontScale: Math.min(fontScale, MAXIMUM_DENSE_FONT_SCALE),
     isLargeText: fontScale > MAXIMUM_DENSE_FONT_SCALE,

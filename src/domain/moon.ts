@@ -100,11 +100,15 @@ export function findNextMoonQuarters(instant: Date): MoonQuarter[] {
   })).sort((first, second) => first.instant.getTime() - second.instant.getTime());
 }
 
+function findSyzygyAfter(start: Date, timeZone: string): Syzygy {
+  const phaseName = getMoonIllumination(start).phase < 0.5 ? 'full' : 'new';
+  const instant = findNextQuarterInstant(phaseName, start);
+  return { phaseName, date: getWallClock(instant, timeZone).date };
+}
+
 /** The first true new or full moon on or after `date` in `timeZone`. */
 export function findNextSyzygy(date: IsoDate, timeZone: string): Syzygy {
-  const start = getMidnightInstant(date, timeZone);
-  const phaseName = getMoonIllumination(start).phase < 0.5 ? 'full' : 'new';
-  return { phaseName, date: getWallClock(findNextQuarterInstant(phaseName, start), timeZone).date };
+  return findSyzygyAfter(getMidnightInstant(date, timeZone), timeZone);
 }
 
 /** The true new and full moons from `startDate` to `endDate`, inclusive. */
@@ -113,8 +117,8 @@ export function findSyzygies(startDate: IsoDate, endDate: IsoDate, timeZone: str
   let syzygy = findNextSyzygy(startDate, timeZone);
   while (syzygy.date <= endDate) {
     syzygies.push(syzygy);
-    // Consecutive syzygies are at least 13 days apart.
-    syzygy = findNextSyzygy(addCalendarDays(syzygy.date, 12), timeZone);
+    // Consecutive syzygies are more than 13 days apart, so this start is between two of them.
+    syzygy = findSyzygyAfter(new Date(addCalendarDays(syzygy.date, 12)), timeZone);
   }
   return syzygies;
 }

@@ -10,11 +10,11 @@ import { isTimeOfDay } from '@/domain/timeZone';
 
 /** Runs a domain validator as a pipe action. The error code becomes the issue message. */
 function applyValidator<Value>(validate: (input: Value) => Result<Value, string>) {
-  return v.rawTransform<Value, Value>(({ dataset, addIssue, NEVER }) => {
+  return v.rawTransform<Value, Value>(({ dataset, addIssue }) => {
     const result = validate(dataset.value);
     if (result.ok) return result.value;
     addIssue({ message: result.error });
-    return NEVER;
+    return dataset.value;
   });
 }
 

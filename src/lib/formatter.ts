@@ -50,6 +50,10 @@ function getDateConvention(language: Language, regionCode: string | null): DateC
     : ENGLISH_DAY_FIRST;
 }
 
+function isSameYear(firstDate: IsoDate, secondDate: IsoDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 function formatTwelveHourTime(time: TimeOfDay): string {
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}:${time.slice(3)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
@@ -68,12 +72,9 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
 
   const formatDate = (date: IsoDate, pattern: string) =>
     format(convertToUtcDate(date), pattern, { locale });
-  /** Appends the year unless it is the year of `referenceDate`. */
-  const formatWithOptionalYear = (date: IsoDate, pattern: string, referenceDate = today) =>
-    formatDate(
-      date,
-      date.slice(0, 4) === referenceDate.slice(0, 4) ? pattern : pattern + yearSuffix,
-    );
+  /** Appends the year unless it is the current year. */
+  const formatWithOptionalYear = (date: IsoDate, pattern: string) =>
+    formatDate(date, isSameYear(date, today) ? pattern : pattern + yearSuffix);
 
   return {
     language,
@@ -91,7 +92,9 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
     formatDayAndMonth: (date: IsoDate) => formatDate(date, short),
     /** 7 Jan – 5 Feb 2027 */
     formatDateRange: (startDate: IsoDate, endDate: IsoDate) =>
-      `${formatWithOptionalYear(startDate, short, endDate)} – ${formatDate(endDate, short + yearSuffix)}`,
+      isSameYear(startDate, endDate)
+        ? `${formatDate(startDate, short)} – ${formatDate(endDate, short + yearSuffix)}`
+        : `${formatWithOptionalYear(startDate, short)} – ${formatWithOptionalYear(endDate, short)}`,
     /** January 2027 */
     formatMonth: (date: IsoDate) => formatDate(date, 'LLLL y'),
     /** Tue */

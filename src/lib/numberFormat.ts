@@ -8,5 +8,5 @@ export function formatValue(value: number): string {
 }
 
 export function formatPercent(percent: number): string {
-  return `${Math.round(percent)}\u00a0%`;
+  return `${Math.round(percent)}\u202f%`;
 }

@@ -26,6 +26,18 @@ export function formatEventTime(
   return wallClock.date === date ? time : `${time} ${formatValue(countDays(date, wallClock.date))}`;
 }
 
+/** Explains the day offset of `formatEventTime`; null if there is none. */
+export function describeEventDay(
+  t: TFunction,
+  instant: Date | null,
+  date: IsoDate,
+  timeZone: string,
+): string | null {
+  const eventDate = instant ? getWallClock(roundToMinute(instant), timeZone).date : date;
+  if (eventDate === date) return null;
+  return t(eventDate > date ? 'dates.nextDay' : 'dates.previousDay');
+}
+
 export function describeDayLength(t: TFunction, sunTimes: SunTimes): string {
   const totalMinutes = Math.round(calculateDayLength(sunTimes) / millisecondsInMinute);
   return t('sky.hoursAndMinutes', {

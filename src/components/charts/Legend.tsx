@@ -16,7 +16,7 @@ export function Legend({ children }: PropsWithChildren) {
     <View
       role="group"
       aria-label={t('chart.legend')}
-      className="flex-row flex-wrap justify-center gap-x-4 gap-y-1.5 px-2"
+      className="flex-row flex-wrap justify-center gap-x-3.5 gap-y-1.5"
     >
       {children}
     </View>

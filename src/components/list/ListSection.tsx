@@ -14,7 +14,7 @@ export function SectionCaption({ children }: { children: string }) {
 }
 
 export function RowSeparator() {
-  return <View className="h-px bg-border/70" />;
+  return <View className="h-px bg-foreground/8" />;
 }
 
 /** Rows with separators between them. The `secondary` variant is for use inside a sheet. */

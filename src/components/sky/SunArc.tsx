@@ -29,7 +29,12 @@ const SAMPLE_COUNT = 16;
 /** One day, centred on solar noon. */
 const VIEWPORT = { startDay: 0, spanDays: 1 };
 
-/** The sun's altitude from solar midnight to solar midnight: solid above the horizon. */
+/** The height above the horizon plane on a unit sphere, which follows a cosine over the day. */
+function calculateHeight(altitudeDegrees: number): number {
+  return Math.sin((altitudeDegrees * Math.PI) / 180);
+}
+
+/** The sun's height from solar midnight to solar midnight: solid above the horizon. */
 export function SunArc({ coordinates, solarNoon, instant, spokenSummary }: SunArcProps) {
   const { width, onLayout } = useLayoutSize();
   const clipId = useId();
@@ -39,10 +44,10 @@ export function SunArc({ coordinates, solarNoon, instant, spokenSummary }: SunAr
     calculateSunAltitude(new Date(solarNoon.getTime() + day * millisecondsInDay), coordinates),
   );
   // The scale always includes the horizon, also during polar day and polar night.
-  const maximumAltitude = Math.max(...altitudes, 5);
-  const minimumAltitude = Math.min(...altitudes, -5);
+  const maximumHeight = calculateHeight(Math.max(...altitudes, 5));
+  const minimumHeight = calculateHeight(Math.min(...altitudes, -5));
   const convertToValue = (altitude: number) =>
-    (200 * (altitude - minimumAltitude)) / (maximumAltitude - minimumAltitude) - 100;
+    (200 * (calculateHeight(altitude) - minimumHeight)) / (maximumHeight - minimumHeight) - 100;
   const path = buildCurvePath(
     createInterpolatedCurve(altitudes.map(convertToValue), -0.5, 1 / SAMPLE_COUNT),
     VIEWPORT,

@@ -5,13 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SunDay } from '@/hooks/useSunDay';
-import { describeDaylight } from '@/lib/skyDescriptions';
+import { useClock } from '@/contexts/useClock';
+import { describeDaylight, describeEventDay } from '@/lib/skyDescriptions';
 import { SKY_COLORS } from '@/theme/skyColors';
 
 import { Caption, Title } from '../Text';
 import { Touchable } from '../Touchable';
 import { SkyEvent, SkyEventRow } from './SkyEvent';
 import { SunArc } from './SunArc';
+
+const SUN_EVENTS = [
+  { name: 'sunrise', icon: Sunrise },
+  { name: 'sunset', icon: Sunset },
+] as const;
 
 interface SunOverviewProps {
   sunDay: SunDay;
@@ -23,7 +29,8 @@ interface SunOverviewProps {
 /** The location, the sun's arc, sunrise and sunset, as content of a `SkySurface`. */
 export function SunOverview({ sunDay, actionLabel, onPress }: SunOverviewProps) {
   const { t } = useTranslation();
-  const { location, sunTimes, instant, formatEvent } = sunDay;
+  const { timeZone } = useClock();
+  const { date, location, sunTimes, instant, formatEvent } = sunDay;
   const daylight = describeDaylight(t, sunTimes);
 
   return (
@@ -46,8 +53,15 @@ export function SunOverview({ sunDay, actionLabel, onPress }: SunOverviewProps) 
         spokenSummary={t('sky.arcSummary', { time: formatEvent(sunTimes.solarNoon) })}
       />
       <SkyEventRow>
-        <SkyEvent icon={Sunrise} label={t('sky.sunrise')} time={formatEvent(sunTimes.sunrise)} />
-        <SkyEvent icon={Sunset} label={t('sky.sunset')} time={formatEvent(sunTimes.sunset)} />
+        {SUN_EVENTS.map(({ name, icon }) => (
+          <SkyEvent
+            key={name}
+            icon={icon}
+            label={t(`sky.${name}`)}
+            time={formatEvent(sunTimes[name])}
+            note={describeEventDay(t, sunTimes[name], date, timeZone)}
+          />
+        ))}
       </SkyEventRow>
     </>
   );

@@ -1,8 +1,8 @@
 import type { Curve } from './curve';
 import { convertDayToX, convertValueToY, type Plot, type Viewport } from './plot';
 
-/** Path coordinates are integer tenths of a pixel, because integers convert to text fastest. */
-export const PATH_UNITS_PER_PIXEL = 10;
+/** Path coordinates are integer hundredths of a pixel, because integers convert to text fastest. */
+export const PATH_UNITS_PER_PIXEL = 100;
 
 /** The SVG path data of the visible part of `curve`. Runs on the UI thread once per frame. */
 export function buildCurvePath(curve: Curve, viewport: Viewport, plot: Plot): string {

@@ -27,8 +27,8 @@ export function CalendarLegend() {
         ))}
         <SyzygyLegendItems />
       </Legend>
+      <Caption className="pt-1 text-center text-xs">{t('calendar.criticalIcons')}</Caption>
       <Legend>
-        <Caption className="text-xs">{t('bands.critical')}:</Caption>
         {PRIMARY_KEYS.map((key) => (
           <LegendItem key={key} label={t(`series.${key}`)}>
             <SeriesIcon seriesKey={key} size={12} />

@@ -51,7 +51,7 @@ export function MonthCard({ birthDate, selection, markedDate, onOpenDate }: Mont
       </View>
       {monthStart !== getMonthStart(today) && <BackToTodayButton selection={selection} />}
       <View>
-        <View aria-hidden className="flex-row pb-1">
+        <View className="flex-row pb-1">
           {weekdayNames?.map((name) => (
             <DenseText key={name} size={11} className="flex-1 text-center font-medium text-muted">
               {name}

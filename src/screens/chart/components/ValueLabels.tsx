@@ -50,7 +50,6 @@ function ValueColumn({
           top !== null && (
             <DenseText
               key={key}
-              testID="value-label"
               size={10}
               className="absolute rounded-md border bg-surface px-0.5 font-medium tabular-nums"
               style={{ top, borderColor: seriesColors[key] }}

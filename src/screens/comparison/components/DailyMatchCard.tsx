@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CardHeader, CardValue, ContentCard } from '@/components/ContentCard';
 import { SeriesIcon } from '@/components/rhythms/SeriesIcon';
-import { TableHeader, TableRow } from '@/components/TableRow';
+import { TableHeader, TableRow } from '@/components/Table';
 import { Caption } from '@/components/Text';
 import { useClock } from '@/contexts/useClock';
 import { calculateValue } from '@/domain/biorhythm';
@@ -12,8 +12,6 @@ import { describeRelativeDate } from '@/lib/descriptions';
 import { formatPercent, formatValue } from '@/lib/numberFormat';
 
 import type { MatchCardProps } from './matchCardProps';
-
-const COLUMN_WIDTH = 49;
 
 export function DailyMatchCard({
   pair: { date, first, second },
@@ -32,10 +30,7 @@ export function DailyMatchCard({
         </CardValue>
       </CardHeader>
       <View className="gap-3">
-        <TableHeader
-          columnNames={[first.name, second.name, t('comparison.match')]}
-          columnWidth={COLUMN_WIDTH}
-        />
+        <TableHeader columnNames={[first.name, second.name, t('comparison.match')]} />
         {rhythmKeys.map((key) => {
           const name = t(`series.${key}`);
           const firstValue = calculateValue(key, first.dayIndex);
@@ -47,7 +42,6 @@ export function DailyMatchCard({
               symbol={<SeriesIcon seriesKey={key} size={16} />}
               label={name}
               cells={[formatValue(firstValue), formatValue(secondValue), match]}
-              columnWidth={COLUMN_WIDTH}
               isLastCellBold
               spokenLabel={`${name}: ${first.name} ${formatValue(firstValue)}, ${second.name} ${formatValue(secondValue)}, ${title} ${match}`}
             />

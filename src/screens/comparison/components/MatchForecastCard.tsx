@@ -18,15 +18,30 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { createInterpolatedCurve } from '@/lib/charts/curve';
 import { convertPercentToValue, convertXToDay } from '@/lib/charts/plot';
 import { formatPercent } from '@/lib/numberFormat';
+import { EXTREMUM_COLORS } from '@/theme/averageColors';
+import { DenseText } from '@/components/Text';
 
 import type { ProfilePair } from '../hooks/useComparedProfiles';
 
 const RANGE = { startDay: 0, spanDays: 30 };
+const CHART_HEIGHT = 150;
+
+function PercentAxis() {
+  return (
+    <View aria-hidden className="items-end justify-between" style={{ height: CHART_HEIGHT }}>
+      {[100, 50, 0].map((percent) => (
+        <DenseText key={percent} size={10} className="py-0.5 text-muted">
+          {formatPercent(percent)}
+        </DenseText>
+      ))}
+    </View>
+  );
+}
 
 export function MatchForecastCard({ pair: { date, first, second } }: { pair: ProfilePair }) {
   const { t } = useTranslation();
   const { formatDayAndMonth, formatShortWeekdayDate } = useFormatter();
-  const { colors, seriesColors } = useTheme();
+  const { seriesColors } = useTheme();
   const { width, onLayout } = useLayoutSize();
   const [selectedDay, setSelectedDay] = useState(0);
 
@@ -45,12 +60,12 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
     {
       title: t('comparison.bestDay'),
       day: matches.indexOf(Math.max(...matches)),
-      color: colors.success,
+      color: EXTREMUM_COLORS.maximum,
     },
     {
       title: t('comparison.weakestDay'),
       day: matches.indexOf(Math.min(...matches)),
-      color: colors.warning,
+      color: EXTREMUM_COLORS.minimum,
     },
   ];
   const title = t('comparison.nextDays', { dayCount: RANGE.spanDays });
@@ -70,39 +85,43 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
       >
         <CardValue>{selectedMatch}</CardValue>
       </CardHeader>
-      <GestureDetector gesture={tap}>
-        <View
-          collapsable={false}
-          onLayout={onLayout}
-          {...getAdjustableProps({
-            label: title,
-            range: RANGE,
-            selectedDay,
-            spokenValue: `${formatDay(selectedDay)}, ${selectedMatch}`,
-            onSelectDay: setSelectedDay,
-          })}
-        >
-          <LineChart
-            height={150}
-            viewport={RANGE}
-            series={[
-              {
-                key: 'match',
-                curve: createInterpolatedCurve(matches.map(convertPercentToValue), 0, 1),
-                color: seriesColors.average,
-              },
-            ]}
-            points={[
-              createPoint(selectedDay, seriesColors.average, 'dot'),
-              ...extremes.map(({ day, color }) => createPoint(day, color, 'ring')),
-            ]}
-            markedDay={selectedDay}
-            tickCount={5}
-            getTickLabel={(day) => formatDayAndMonth(addCalendarDays(date, day))}
-            spokenSummary={title}
-          />
-        </View>
-      </GestureDetector>
+      <View className="flex-row gap-1.5">
+        <PercentAxis />
+        <GestureDetector gesture={tap}>
+          <View
+            className="flex-1"
+            collapsable={false}
+            onLayout={onLayout}
+            {...getAdjustableProps({
+              label: title,
+              range: RANGE,
+              selectedDay,
+              spokenValue: `${formatDay(selectedDay)}, ${selectedMatch}`,
+              onSelectDay: setSelectedDay,
+            })}
+          >
+            <LineChart
+              height={CHART_HEIGHT}
+              viewport={RANGE}
+              series={[
+                {
+                  key: 'match',
+                  curve: createInterpolatedCurve(matches.map(convertPercentToValue), 0, 1),
+                  color: seriesColors.average,
+                },
+              ]}
+              points={[
+                createPoint(selectedDay, seriesColors.average, 'dot'),
+                ...extremes.map(({ day, color }) => createPoint(day, color, 'ring')),
+              ]}
+              markedDay={selectedDay}
+              tickCount={5}
+              getTickLabel={(day) => formatDayAndMonth(addCalendarDays(date, day))}
+              spokenSummary={title}
+            />
+          </View>
+        </GestureDetector>
+      </View>
       <View className="-mx-4">
         {extremes.map(({ title: extremeTitle, day, color }) => (
           <ListRow

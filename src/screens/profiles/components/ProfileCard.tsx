@@ -49,7 +49,7 @@ export function ProfileCard({ profile, isActive, onActivate, onEdit }: ProfileCa
         onPress={onActivate}
         className="gap-3 p-3.5"
       >
-        <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3 pr-12'}>
+        <View className={isLargeText ? 'gap-2' : 'flex-row gap-3 pr-12'}>
           <ProfileAvatar profile={profile} size={44} />
           <View className={isLargeText ? '' : 'flex-1'}>
             <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">

@@ -32,7 +32,7 @@ function MoonEvents({ sunDay: { date, location, formatEvent } }: { sunDay: SunDa
           icon={icon}
           label={t(`moon.${name}`)}
           time={formatEvent(moonTimes[name])}
-          note={moonTimes[name] ? undefined : t('moon.noEvent')}
+          note={moonTimes[name] ? null : t('moon.noEvent')}
         />
       ))}
     </SkyEventRow>

@@ -3,12 +3,10 @@ import { View } from 'react-native';
 
 import { ContentCard } from '@/components/ContentCard';
 import { useTwilightRows } from '@/components/sky/useTwilightRows';
-import { TableHeader, TableRow } from '@/components/TableRow';
+import { TableHeader, TableRow } from '@/components/Table';
 import { Caption, Title } from '@/components/Text';
 import type { SunDay } from '@/hooks/useSunDay';
 import { TWILIGHT_COLORS } from '@/theme/skyColors';
-
-const COLUMN_WIDTH = 70;
 
 export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
   const { t } = useTranslation();
@@ -19,7 +17,6 @@ export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
       <TableHeader
         title={<Title>{t('twilight.title')}</Title>}
         columnNames={[t('twilight.dawn'), t('twilight.dusk')]}
-        columnWidth={COLUMN_WIDTH}
       />
       {rows.map(({ key, name, dawn, dusk, absenceNote, spokenLabel }) => (
         <View key={key} className="gap-0.5">
@@ -32,7 +29,6 @@ export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
             }
             label={name}
             cells={[dawn, dusk]}
-            columnWidth={COLUMN_WIDTH}
             spokenLabel={spokenLabel}
           />
           {absenceNote && <Caption className="pl-4 text-xs">{absenceNote}</Caption>}

@@ -4,6 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { MoonImage } from '@/components/sky/MoonImage';
 import { SunGlow } from '@/components/sky/SunGlow';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SEASCAPE_COLORS, SKY_COLORS } from '@/theme/skyColors';
 
 // prettier-ignore
@@ -11,9 +12,17 @@ const STARS = [
   [34, 58], [78, 132], [104, 30], [152, 88], [206, 40], [228, 128], [326, 150], [22, 170], [286, 182],
 ] as const;
 
+/** A lower illustration is cropped to the waves and has no room for the moon. */
+const MINIMUM_HEIGHT_WITH_MOON = 190;
+
 export function SeascapeIllustration() {
+  const { height, onLayout } = useLayoutSize();
   return (
-    <View aria-hidden className="max-h-90 min-h-28 grow-[12] overflow-hidden rounded-3xl">
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      className="max-h-90 min-h-28 grow-[12] overflow-hidden rounded-3xl"
+    >
       <LinearGradient colors={SEASCAPE_COLORS.sky} style={StyleSheet.absoluteFill} />
       <Svg
         width="100%"
@@ -44,7 +53,7 @@ export function SeascapeIllustration() {
         <Path d="M0 330C60 308 110 320 170 336S290 340 360 322V360H0Z" fill={SKY_COLORS.sea} />
       </Svg>
       <View className="absolute top-6 right-7">
-        <MoonImage phaseName="waxingCrescent" size={48} />
+        {height >= MINIMUM_HEIGHT_WITH_MOON && <MoonImage phaseName="waxingCrescent" size={48} />}
       </View>
     </View>
   );

@@ -22,6 +22,8 @@ interface LivePreviewProps {
   WidgetPreview: ComponentType<WidgetViewProps>;
 }
 
+const MINIMUM_MARGIN = 12;
+
 export function LivePreview({ config, widgetName, WidgetPreview }: LivePreviewProps) {
   const { t } = useTranslation();
   const { scheme } = useTheme();
@@ -38,7 +40,8 @@ export function LivePreview({ config, widgetName, WidgetPreview }: LivePreviewPr
       accessible
       role="img"
       aria-label={t('widget.preview', { content: content.accessibilityLabel })}
-      className="overflow-hidden rounded-3xl px-3 py-6"
+      onLayout={onLayout}
+      className="overflow-hidden rounded-3xl py-6"
     >
       <LinearGradient
         colors={WALLPAPER_GRADIENT}
@@ -46,16 +49,15 @@ export function LivePreview({ config, widgetName, WidgetPreview }: LivePreviewPr
         end={[1, 1]}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        onLayout={onLayout}
-        className="pointer-events-none items-center"
-        style={{ height: frame.height }}
-      >
+      <View className="pointer-events-none items-center" style={{ height: frame.height }}>
         {width > 0 && (
           <WidgetPreview
             content={content}
             colors={getWidgetColors(config.theme, scheme)}
-            frame={{ ...frame, width: Math.min(frame.width, Math.floor(width)) }}
+            frame={{
+              ...frame,
+              width: Math.min(frame.width, Math.floor(width) - 2 * MINIMUM_MARGIN),
+            }}
           />
         )}
       </View>
