@@ -1,3 +1,6 @@
+// A zone west of UTC with daylight saving time exposes any dependence on the local zone.
+process.env.TZ = 'America/New_York';
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',

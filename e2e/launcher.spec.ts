@@ -7,7 +7,7 @@ test('a tap on a configured widget opens Today for its profile', async ({ previe
   await openScene(preview, 'widget-configuration');
   await preview.press('Sam', 'radio');
   await preview.press('Save');
-  await preview.press('Sam, Tuesday, 12 January');
+  await preview.press('Sam, Tuesday, 12 January', 'group');
   await expect(preview.getControl('heading', 'Sam')).toBeVisible();
 });
 

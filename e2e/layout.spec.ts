@@ -9,7 +9,9 @@ function findBrokenWords() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-    if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;
+    const isScreenReaderOnly = node.parentElement.offsetWidth <= 1;
+    if (isScreenReaderOnly || !node.parentElement.checkVisibility({ opacityProperty: true }))
+      continue;
     for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

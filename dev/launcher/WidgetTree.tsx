@@ -33,7 +33,7 @@ function convertFlexWidget(props: FlexWidgetProps, onOpen?: OpenHandler): ReactN
   const uri = props.clickActionData?.uri;
   return (
     <Pressable
-      role="button"
+      role="group"
       aria-label={props.accessibilityLabel}
       style={convertStyle(props.style)}
       onPress={() => onOpen(typeof uri === 'string' ? uri : null)}

@@ -16,13 +16,11 @@ export class Preview {
   async open({ now = DEFAULT_INSTANT, hash = '', settings = {}, ...parameters } = {}) {
     // Playwright's own clock would also replace the timers that animations and gestures use.
     await this.page.addInitScript((timestamp) => {
-      const RealDate = Date;
-      const offset = timestamp - RealDate.now();
-      window.Date = class extends RealDate {
-        constructor(...values) {
-          super(...(values.length > 0 ? values : [RealDate.now() + offset]));
-        }
-      };
+      const offset = timestamp - Date.now();
+      window.Date = new Proxy(Date, {
+        construct: (target, values, newTarget) =>
+          Reflect.construct(target, values.length > 0 ? values : [Date.now() + offset], newTarget),
+      });
     }, Date.parse(now));
     await this.page.goto(
       `/?${new URLSearchParams({ ...parameters, settings: JSON.stringify(settings) })}${hash}`,

@@ -7,15 +7,21 @@ export async function createChartTouch(page: Page) {
   const session = await page.context().newCDPSession(page);
   const box = await page.getByTestId('chart-plot').boundingBox();
 
-  const dispatchTouch = (type, positions) =>
-    session.send('Input.dispatchTouchEvent', {
+  let timestamp;
+
+  // Evenly spaced timestamps make the gesture's velocity independent of the machine's load.
+  const dispatchTouch = (type, positions) => {
+    timestamp = type === 'touchStart' ? Date.now() : timestamp + FRAME_MILLISECONDS;
+    return session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp: timestamp / 1000,
       touchPoints: positions.map((position, id) => ({
         id,
         x: box.x + position * box.width,
         y: box.y + box.height / 2,
       })),
     });
+  };
 
   /** Leaves the fingers on the screen. */
   async function moveFingers(startPositions, endPositions, stepCount = 12) {

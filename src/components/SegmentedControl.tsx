@@ -34,10 +34,11 @@ export function SegmentedControl<Value extends string | number>({
           <Tabs.Trigger
             key={value}
             value={String(value)}
-            aria-label={getSpokenLabel?.(value)}
+
             className="min-h-11 min-w-11 grow px-1 active:opacity-60"
           >
             <DenseText
+              aria-label={getSpokenLabel?.(value)}
               size={14}
               className={`font-medium ${value === selectedValue ? '' : 'text-muted'}`}
             >

@@ -61,7 +61,7 @@ export function SheetFrame({ title, disclosure, scrollableRef, children }: Sheet
           </DenseText>
           <IconButton icon={X} label={t('actions.close')} onPress={close} />
         </BottomSheet.Header>
-        <BottomSheet.Body className={scrollableRef ? 'flex-1' : 'gap-4 px-4 pb-4'}>
+        <BottomSheet.Body className={scrollableRef ? 'h-0 grow' : 'gap-4 px-4 pb-4'}>
           {children}
         </BottomSheet.Body>
       </BottomSheet.Content>

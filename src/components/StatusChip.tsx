@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 
 interface StatusChipProps {
   label: string;
+  /** For an abbreviated label. */
+  spokenLabel?: string;
   color?: 'default' | 'accent' | 'warning';
   prefix?: ReactNode;
 }
 
 /** A chip that is not a control. */
-export function StatusChip({ label, color = 'default', prefix }: StatusChipProps) {
+export function StatusChip({ label, spokenLabel, color = 'default', prefix }: StatusChipProps) {
   return (
     <Chip
       size="sm"
@@ -19,7 +21,9 @@ export function StatusChip({ label, color = 'default', prefix }: StatusChipProps
       className="pointer-events-none max-w-full gap-1.5 self-auto px-2.5 py-1"
     >
       {prefix}
-      <Chip.Label className="shrink tabular-nums">{label}</Chip.Label>
+      <Chip.Label aria-label={spokenLabel} className="shrink tabular-nums">
+        {label}
+      </Chip.Label>
     </Chip>
   );
 }

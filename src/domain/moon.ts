@@ -44,7 +44,7 @@ export interface Syzygy {
 const SYNODIC_MONTH_DAYS = 29.530588853;
 const NEW_MOON_JULIAN_DAY = 2451550.1;
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;
-const PHASE_SEARCH_TOLERANCE_MILLISECONDS = 1000;
+const PHASE_SEARCH_FINAL_STEP_MILLISECONDS = 60_000;
 const PHASE_SEARCH_MAXIMUM_ITERATIONS = 20;
 
 export function calculateIllumination(ageDays: number): number {
@@ -74,35 +74,37 @@ export function calculateMoonPhaseOnDate(date: IsoDate, timeZone: string): MoonP
   return calculateMoonPhase(getNoonInstant(date, timeZone));
 }
 
-/** Refines an estimate from the mean rate until suncalc's phase equals that of `phaseName`. */
-function findNextQuarterInstant(phaseName: QuarterName, start: Date): Date {
-  const monthMilliseconds = SYNODIC_MONTH_DAYS * millisecondsInDay;
+/** Solves for the instant at which suncalc's phase equals that of `phaseName` (secant method). */
+function findNextQuarterInstant(phaseName: QuarterName, start: Date, startPhase: number): Date {
   const targetPhase = QUARTER_NAMES.indexOf(phaseName) / QUARTER_NAMES.length;
-  const getRemainingPhase = (timestamp: number) =>
-    targetPhase - getMoonIllumination(new Date(timestamp)).phase;
+  let remainingPhase = calculateModulo(targetPhase - startPhase, 1);
+  let stepMilliseconds = remainingPhase * SYNODIC_MONTH_DAYS * millisecondsInDay;
+  let timestamp = start.getTime() + stepMilliseconds;
 
-  let timestamp = start.getTime();
-  timestamp += calculateModulo(getRemainingPhase(timestamp), 1) * monthMilliseconds;
   for (let iteration = 0; iteration < PHASE_SEARCH_MAXIMUM_ITERATIONS; iteration += 1) {
-    const phaseError = calculateModulo(getRemainingPhase(timestamp) + 0.5, 1) - 0.5;
-    const correction = phaseError * monthMilliseconds;
-    timestamp += correction;
-    if (Math.abs(correction) < PHASE_SEARCH_TOLERANCE_MILLISECONDS) break;
+    if (Math.abs(stepMilliseconds) < PHASE_SEARCH_FINAL_STEP_MILLISECONDS) break;
+    const { phase } = getMoonIllumination(new Date(timestamp));
+    const nextRemainingPhase = calculateModulo(targetPhase - phase + 0.5, 1) - 0.5;
+    stepMilliseconds *= nextRemainingPhase / (remainingPhase - nextRemainingPhase);
+    remainingPhase = nextRemainingPhase;
+    timestamp += stepMilliseconds;
   }
   return new Date(timestamp);
 }
 
 /** The true instants of the next four quarters, in chronological order. */
 export function findNextMoonQuarters(instant: Date): MoonQuarter[] {
+  const { phase } = getMoonIllumination(instant);
   return QUARTER_NAMES.map((phaseName) => ({
     phaseName,
-    instant: findNextQuarterInstant(phaseName, instant),
+    instant: findNextQuarterInstant(phaseName, instant, phase),
   })).sort((first, second) => first.instant.getTime() - second.instant.getTime());
 }
 
 function findSyzygyAfter(start: Date, timeZone: string): Syzygy {
-  const phaseName = getMoonIllumination(start).phase < 0.5 ? 'full' : 'new';
-  const instant = findNextQuarterInstant(phaseName, start);
+  const { phase } = getMoonIllumination(start);
+  const phaseName = phase < 0.5 ? 'full' : 'new';
+  const instant = findNextQuarterInstant(phaseName, start, phase);
   return { phaseName, date: getWallClock(instant, timeZone).date };
 }
 

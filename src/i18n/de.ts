@@ -204,7 +204,7 @@ export const de: Translation<typeof en> = {
     title: 'Vergleich',
     emptyTitle: 'Dazu gehören zwei',
     emptyMessage:
-      'Leg jemanden aus Familie oder Freundeskreis an und sieh, wie eure Rhythmen zusammenpassen.',
+      'Leg jemanden aus Familie oder Freundeskreis an und sieh, wie eure Rhythmen harmonieren.',
     addSecond: 'Zweites Profil anlegen',
     firstProfile: 'Erstes Profil',
     secondProfile: 'Zweites Profil',

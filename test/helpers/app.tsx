@@ -95,3 +95,16 @@ export async function saveCoordinates(latitude, longitude) {
   await enterText('Longitude', longitude);
   await pressControl('Save');
 }
+
+function listSpokenParts(node) {
+  if (typeof node === 'string') return [node];
+  if (node.props['aria-hidden']) return [];
+  return node.props['aria-label']
+    ? [node.props['aria-label']]
+    : node.children.flatMap(listSpokenParts);
+}
+
+/** What a screen reader announces for each button: its label, or else its content. */
+export function listButtonNames() {
+  return screen.getAllByRole('button').map((button) => listSpokenParts(button).join(', '));
+}

@@ -2,7 +2,7 @@ import { ListGroup } from 'heroui-native/list-group';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
 import { useTheme } from '@/contexts/useTheme';
@@ -13,7 +13,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   title: string;
   description?: string;
   /** Shown at the end of the row, or below the title with large text. */
-  value?: string;
+  value?: string | ReactElement;
+  /** With large text, `icon` and `prefix` give their space to the title. */
   icon?: LucideIcon;
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -31,7 +32,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { colors, isLargeText } = useTheme();
-  const valueText = value && <Text className="font-medium tabular-nums">{value}</Text>;
+  const valueElement =
+    typeof value === 'string' ? <Text className="font-medium tabular-nums">{value}</Text> : value;
 
   return (
     <ListGroup.Item
@@ -41,13 +43,13 @@ export function ListRow({
       {...accessibilityProps}
     >
       {Icon && !isLargeText && <Icon size={20} color={colors.foreground} />}
-      {prefix}
+      {!isLargeText && prefix}
       <ListGroup.ItemContent>
         <ListGroup.ItemTitle>{title}</ListGroup.ItemTitle>
         {description && <ListGroup.ItemDescription>{description}</ListGroup.ItemDescription>}
-        {isLargeText && valueText}
+        {isLargeText && valueElement}
       </ListGroup.ItemContent>
-      {!isLargeText && valueText}
+      {!isLargeText && valueElement}
       {suffix}
     </ListGroup.Item>
   );

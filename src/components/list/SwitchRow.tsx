@@ -16,7 +16,7 @@ export function SwitchRow({ isSelected, onChange, ...props }: SwitchRowProps) {
       role="switch"
       aria-checked={isSelected}
       onPress={() => onChange(!isSelected)}
-      suffix={
+      value={
         <View aria-hidden className="pointer-events-none">
           <Switch isSelected={isSelected} role="img" tabIndex={-1} />
         </View>

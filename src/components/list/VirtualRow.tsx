@@ -23,3 +23,8 @@ export function VirtualRow({
     </View>
   );
 }
+
+/** The space between the cards of a FlatList. With a `gap` style, the list can render every item. */
+export function CardSeparator() {
+  return <View className="h-3" />;
+}

@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Biorhythm } from '@/domain/biorhythm';
 import { PRIMARY_KEYS } from '@/domain/rhythms';
+import { describeValue } from '@/lib/descriptions';
 import { formatValue } from '@/lib/numberFormat';
 
 import { Text } from '../Text';
 import { SeriesIcon } from './SeriesIcon';
 
-/** The primary values, each after its icon. The enclosing control provides the spoken label. */
+/** The primary values, each after its icon. */
 export function InlineValues({
   biorhythm,
   isCompact = false,
@@ -15,6 +17,7 @@ export function InlineValues({
   biorhythm: Biorhythm;
   isCompact?: boolean;
 }) {
+  const { t } = useTranslation();
   return (
     <View className="shrink flex-row flex-wrap gap-x-2 gap-y-1">
       {PRIMARY_KEYS.map((key) => (
@@ -23,7 +26,10 @@ export function InlineValues({
           className={`flex-row items-center ${isCompact ? 'gap-0.5' : 'min-w-13 gap-1'}`}
         >
           <SeriesIcon seriesKey={key} size={isCompact ? 12 : 14} />
-          <Text className={`font-medium tabular-nums ${isCompact ? 'text-xs' : 'text-sm'}`}>
+          <Text
+            aria-label={describeValue(t, key, biorhythm.values[key])}
+            className={`font-medium tabular-nums ${isCompact ? 'text-xs' : 'text-sm'}`}
+          >
             {formatValue(biorhythm.values[key])}
           </Text>
         </View>

@@ -4,8 +4,8 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { SunDay } from '@/hooks/useSunDay';
 import { useClock } from '@/contexts/useClock';
+import type { SunDay } from '@/hooks/useSunDay';
 import { describeDaylight, describeEventDay } from '@/lib/skyDescriptions';
 import { SKY_COLORS } from '@/theme/skyColors';
 

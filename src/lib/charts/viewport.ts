@@ -8,7 +8,7 @@ export const LAST_DAY = 269;
 export const FULL_RANGE: Viewport = { startDay: FIRST_DAY, spanDays: LAST_DAY - FIRST_DAY + 1 };
 
 const MINIMUM_SPAN_DAYS = 14;
-export const DEFAULT_SPAN_DAYS = 30;
+const DEFAULT_SPAN_DAYS = 30;
 export const ZOOM_PRESETS = [MINIMUM_SPAN_DAYS, DEFAULT_SPAN_DAYS, 90, FULL_RANGE.spanDays];
 
 const LABEL_STEPS_DAYS = [1, 2, 3, 5, 7, 10, 14, 21, 30, 45, 60, 90];
@@ -62,6 +62,8 @@ export function resizeViewport(viewport: Viewport, spanDays: number, focusDay: n
 export function getTodayViewport(spanDays: number): Viewport {
   return clampViewport({ startDay: -Math.round(spanDays / 6), spanDays });
 }
+
+export const INITIAL_VIEWPORT = getTodayViewport(DEFAULT_SPAN_DAYS);
 
 /** Moves `viewport` as little as possible to show `day` and its neighbours. */
 export function revealDay({ startDay, spanDays }: Viewport, day: number): Viewport {

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { BackToTodayButton } from '@/components/dates/BackToTodayButton';
 import { DayStepper } from '@/components/dates/DayStepper';
 import { GoToDateButton } from '@/components/dates/GoToDateButton';
+import { Deferred } from '@/components/Deferred';
 import { NoProfiles } from '@/components/profiles/NoProfiles';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { Caption } from '@/components/Text';
@@ -51,14 +52,16 @@ export function AnalysisScreen({ route }: StaticScreenProps<{ date: IsoDate } | 
       <BackToTodayButton selection={selection} />
       <AverageCard biorhythm={biorhythm} />
       <ExtremumTiles birthDate={birthDate} startDate={selection.date} onSelectDate={showDate} />
-      <InterpretationSection biorhythm={biorhythm} />
-      <CriticalDaysSection
-        birthDate={birthDate}
-        startDate={selection.date}
-        onSelectDate={showDate}
-      />
-      <RhythmSections biorhythm={biorhythm} />
-      <Caption className="px-2 text-center">{t('evidenceNote')}</Caption>
+      <Deferred>
+        <InterpretationSection biorhythm={biorhythm} />
+        <CriticalDaysSection
+          birthDate={birthDate}
+          startDate={selection.date}
+          onSelectDate={showDate}
+        />
+        <RhythmSections biorhythm={biorhythm} />
+        <Caption className="px-2 text-center">{t('evidenceNote')}</Caption>
+      </Deferred>
     </ScreenLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '@test/fixtures/profiles';
-import { goToDate, openScreen, pressControl } from '@test/helpers/app';
+import { goToDate, listButtonNames, openScreen, pressControl } from '@test/helpers/app';
 
 const openCalendar = (options?) => openScreen('Calendar', options);
 
@@ -25,12 +25,12 @@ describe('month grid', () => {
     '22 January 2027, Average −12, Full moon',
   ])('describes a day as "%s"', async (label) => {
     await openCalendar();
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    expect(listButtonNames()).toContain(label);
   });
 
   it('shows no value before the birth date', async () => {
     await openCalendar({ profiles: [createProfile('Mia', '2027-01-07')] });
-    expect(screen.getByLabelText(/^6 January 2027/)).toHaveTextContent('6');
+    expect(screen.getByRole('button', { name: /^6 January 2027/ })).toHaveTextContent('6');
   });
 
   it('opens the analysis of a tapped day', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GoToDateButton } from '@/components/dates/GoToDateButton';
+import { Deferred } from '@/components/Deferred';
 import { NoProfiles } from '@/components/profiles/NoProfiles';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { useAppData } from '@/contexts/useAppData';
@@ -45,11 +46,13 @@ export function CalendarScreen() {
         markedDate={markedDate}
         onOpenDate={openAnalysis}
       />
-      <DayFinderCard
-        birthDate={birthDate}
-        monthStart={getMonthStart(selection.date)}
-        onOpenDate={openAnalysis}
-      />
+      <Deferred>
+        <DayFinderCard
+          birthDate={birthDate}
+          monthStart={getMonthStart(selection.date)}
+          onOpenDate={openAnalysis}
+        />
+      </Deferred>
     </ScreenLayout>
   );
 }

@@ -1,4 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -17,6 +18,7 @@ import { ChartLegend } from './components/ChartLegend';
 import { DayPanel } from './components/DayPanel';
 import { useChartControls } from './hooks/useChartControls';
 import { useIdleTimeout } from './hooks/useIdleTimeout';
+import { createTouchTracker } from './touchTracker';
 
 export function ChartScreen() {
   const { t } = useTranslation();
@@ -24,16 +26,18 @@ export function ChartScreen() {
   const contentStyle = useContentStyle({ hasFooter: false });
   const optionsSheet = useDisclosure();
   const switcher = useDisclosure();
-  const controls = useChartControls();
-  const touchProps = useIdleTimeout({
-    isPaused: controls.isPlotTouched || optionsSheet.isOpen || switcher.isOpen,
+  const [touchTracker] = useState(createTouchTracker);
+  const controls = useChartControls(touchTracker.reportPlotTouch);
+  useIdleTimeout({
+    touchTracker,
+    isPaused: optionsSheet.isOpen || switcher.isOpen,
     activityKey: controls.selectedDay,
     onTimeout: controls.returnToToday,
   });
   if (!activeProfile) return <NoProfiles screenTitle={t('chart.title')} />;
 
   return (
-    <View className="flex-1" {...touchProps}>
+    <View className="flex-1" {...touchTracker.screenProps}>
       <ScreenLayout
         title={t('chart.title')}
         isScrollable={false}

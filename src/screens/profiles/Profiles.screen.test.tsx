@@ -20,15 +20,15 @@ it('sorts names by the rules of the language', async () => {
 
 it('shows the birth date and time, the values and the critical flag', async () => {
   await openList([{ ...ALEX, birthTime: '06:45' }]);
-  expect(screen.getByLabelText(/^Alex, Active/)).toHaveTextContent(
+  expect(screen.getByRole('button', { name: 'Alex' })).toHaveTextContent(
     /Critical day.*3 May 1988 · 06:45.*\+14.*−100.*\+99.*Ø \+4/,
   );
 });
 
 it('activates the tapped profile', async () => {
   await openList([ALEX, SAM]);
-  await pressControl(/^Sam,/);
-  expect(screen.getByLabelText(/^Sam, Active/)).toBeOnTheScreen();
+  await pressControl('Sam');
+  expect(screen.getByRole('button', { name: 'Sam' })).toHaveTextContent(/Active/);
 });
 
 it.each(SPECIAL_NAMES)('names the profile %s in the delete confirmation', async (name) => {
@@ -49,7 +49,7 @@ it('keeps the profile if the deletion is cancelled', async () => {
 it('activates the first remaining profile after deleting the active one', async () => {
   await openList([ALEX, SAM, KIM]);
   await deleteProfile('Alex');
-  expect(screen.getByLabelText(/^Kim, Active/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Kim' })).toHaveTextContent(/Active/);
 });
 
 it('shows the empty state after deleting the last profile', async () => {

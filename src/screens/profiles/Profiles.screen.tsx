@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { CardSeparator } from '@/components/list/VirtualRow';
 import { AddProfileButton } from '@/components/profiles/AddProfileButton';
 import { NoProfiles } from '@/components/profiles/NoProfiles';
 import { useAppData } from '@/contexts/useAppData';
@@ -24,9 +25,10 @@ export function ProfilesScreen() {
       <FlatList
         data={profiles}
         keyExtractor={(profile) => profile.id}
-        contentContainerStyle={[contentStyle, { gap: 12 }]}
-        initialNumToRender={7}
-        windowSize={7}
+        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={CardSeparator}
+        initialNumToRender={5}
+        windowSize={5}
         renderItem={({ item: profile }) => (
           <ProfileCard
             profile={profile}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
+import { CardSeparator } from '@/components/list/VirtualRow';
 import { Caption, Text } from '@/components/Text';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { useContentStyle } from '@/layouts/useContentStyle';
@@ -16,7 +17,8 @@ export function LicensesScreen() {
       <FlatList
         data={licenses}
         keyExtractor={({ packageNames }) => packageNames.join()}
-        contentContainerStyle={[contentStyle, { gap: 16 }]}
+        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={CardSeparator}
         initialNumToRender={2}
         tabIndex={0}
         renderItem={({ item: { packageNames, copyrights, terms } }) => (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartOptions } from '@/components/ChartOptions';
+import { Deferred } from '@/components/Deferred';
 import { LinkRow, ListRow } from '@/components/list/ListRow';
 import { ListSection, SectionCaption } from '@/components/list/ListSection';
 import { useClock } from '@/contexts/useClock';
@@ -40,18 +41,20 @@ export function SettingsScreen() {
       </ListSection>
       <NotificationSection />
       <AppearanceSection />
-      <View>
-        <SectionCaption>{t('chart.title')}</SectionCaption>
-        <ChartOptions />
-      </View>
-      <BackupSection />
-      <ListSection>
-        <LinkRow
-          icon={Info}
-          title={t('about.title')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </ListSection>
+      <Deferred>
+        <View>
+          <SectionCaption>{t('chart.title')}</SectionCaption>
+          <ChartOptions />
+        </View>
+        <BackupSection />
+        <ListSection>
+          <LinkRow
+            icon={Info}
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListSection>
+      </Deferred>
     </ScreenLayout>
   );
 }

@@ -6,6 +6,7 @@ import { ContentCard } from '@/components/ContentCard';
 import { BackToTodayButton } from '@/components/dates/BackToTodayButton';
 import { DayStepper } from '@/components/dates/DayStepper';
 import { GoToDateButton } from '@/components/dates/GoToDateButton';
+import { Deferred } from '@/components/Deferred';
 import { PillButton } from '@/components/PillButton';
 import { SkySurface } from '@/components/sky/SkySurface';
 import { SunOverview } from '@/components/sky/SunOverview';
@@ -54,7 +55,9 @@ export function SkyScreen() {
           <PillButton icon={MapPin} label={t('sky.setLocation')} onPress={openLocationScreen} />
         </ContentCard>
       )}
-      <MoonCard date={selection.date} sunDay={sunDay} />
+      <Deferred>
+        <MoonCard date={selection.date} sunDay={sunDay} />
+      </Deferred>
     </ScreenLayout>
   );
 }

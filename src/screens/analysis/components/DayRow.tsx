@@ -7,21 +7,17 @@ import { Touchable } from '@/components/Touchable';
 import { useClock } from '@/contexts/useClock';
 import { useFormatter } from '@/contexts/useFormatter';
 import type { Biorhythm } from '@/domain/biorhythm';
-import { describeBiorhythm, describeRelativeDate, getCriticalDayName } from '@/lib/descriptions';
+import { describeRelativeDate, getCriticalDayName } from '@/lib/descriptions';
 
 /** A date with its primary values. Double and triple critical days are named. */
 export function DayRow({ biorhythm, onPress }: { biorhythm: Biorhythm; onPress: () => void }) {
   const { t } = useTranslation();
   const { today } = useClock();
-  const { formatShortWeekdayDate, formatWeekdayDate } = useFormatter();
+  const { formatShortWeekdayDate } = useFormatter();
   const { date, critical } = biorhythm;
 
   return (
-    <Touchable
-      aria-label={`${formatWeekdayDate(date)}, ${describeBiorhythm(t, biorhythm)}`}
-      onPress={onPress}
-      className="gap-1 rounded-2xl bg-surface-secondary px-3 py-2.5"
-    >
+    <Touchable onPress={onPress} className="gap-1 rounded-2xl bg-surface-secondary px-3 py-2.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text className="font-medium">{formatShortWeekdayDate(date)}</Text>
         <Caption>{describeRelativeDate(t, date, today)}</Caption>

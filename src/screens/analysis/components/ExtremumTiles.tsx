@@ -11,14 +11,13 @@ import { useFormatter } from '@/contexts/useFormatter';
 import { useTheme } from '@/contexts/useTheme';
 import { calculateBiorhythm } from '@/domain/biorhythm';
 import { findNextAverageExtrema } from '@/domain/forecast';
-import { describeBiorhythm } from '@/lib/descriptions';
 import { formatValue } from '@/lib/numberFormat';
 
 import type { ForecastProps } from './forecastProps';
 
 export function ExtremumTiles({ birthDate, startDate, onSelectDate }: ForecastProps) {
   const { t } = useTranslation();
-  const { formatWeekdayDate, formatShortWeekdayDate } = useFormatter();
+  const { formatShortWeekdayDate } = useFormatter();
   const { colors, isLargeText } = useTheme();
   const { maximumDate, minimumDate } = findNextAverageExtrema(birthDate, startDate);
   const tiles = [
@@ -34,7 +33,7 @@ export function ExtremumTiles({ birthDate, startDate, onSelectDate }: ForecastPr
           return (
             <Touchable
               key={title}
-              aria-label={`${title}: ${formatWeekdayDate(date)}, ${describeBiorhythm(t, biorhythm)}`}
+
               onPress={() => onSelectDate(date)}
               className={`gap-1 rounded-3xl bg-surface p-3.5 shadow-surface ${isLargeText ? '' : 'flex-1'}`}
             >

@@ -9,7 +9,7 @@ import { useTheme } from '@/contexts/useTheme';
 import type { Biorhythm } from '@/domain/biorhythm';
 import { isCompositeKey, PERIOD_DAYS, type RhythmKey } from '@/domain/rhythms';
 import { createRhythmCurve } from '@/lib/charts/curve';
-import { describeComponents, describeValue } from '@/lib/descriptions';
+import { describeComponents } from '@/lib/descriptions';
 import { formatValue } from '@/lib/numberFormat';
 
 const SPARKLINE_RANGE = { startDay: -7, spanDays: 30 };
@@ -33,7 +33,6 @@ export function RhythmRow({ rhythmKey, biorhythm, onPress }: RhythmRowProps) {
 
   return (
     <Touchable
-      aria-label={`${describeValue(t, rhythmKey, value)}, ${description}`}
       onPress={onPress}
       className={`px-4 py-3 ${isLargeText ? '' : 'flex-row items-center'}`}
     >

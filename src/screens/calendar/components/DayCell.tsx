@@ -29,21 +29,18 @@ export function DayCell({ birthDate, date, syzygyName, isMarked, onOpenDate }: D
   const isToday = date === useClock().today;
   const biorhythm = findBiorhythm(birthDate, date);
 
-  const label = joinParts([
+  const dateLabel = joinParts([
     formatFullDate(date),
     isToday && t('dates.today'),
-    biorhythm ? describeValue(t, 'average', biorhythm.average) : t('dates.beforeBirth'),
+    !biorhythm && t('dates.beforeBirth'),
+  ]);
+  const symbolLabel = joinParts([
     biorhythm && describeCriticalDay(t, biorhythm.critical),
     syzygyName && t(`moon.phases.${syzygyName}`),
   ]);
 
   return (
-    <Touchable
-      aria-label={label}
-      disabled={!biorhythm}
-      onPress={() => onOpenDate(date)}
-      className="grow p-[1.5px]"
-    >
+    <Touchable disabled={!biorhythm} onPress={() => onOpenDate(date)} className="grow p-[1.5px]">
       <View
         className={cn(
           'min-h-15 grow items-center rounded-xl border-2 border-transparent pt-1 pb-0.5',
@@ -52,20 +49,34 @@ export function DayCell({ birthDate, date, syzygyName, isMarked, onOpenDate }: D
         )}
         style={biorhythm && { backgroundColor: getAverageTint(biorhythm.average) }}
       >
-        <DenseText size={15} className={biorhythm ? 'font-bold' : 'text-muted'}>
+        <DenseText
+          aria-label={dateLabel}
+          size={15}
+          className={biorhythm ? 'font-bold' : 'text-muted'}
+        >
           {Number(date.slice(8))}
         </DenseText>
         {biorhythm && (
-          <DenseText size={11} className="tabular-nums">
+          <DenseText
+            aria-label={describeValue(t, 'average', biorhythm.average)}
+            size={11}
+            className="tabular-nums"
+          >
             {formatValue(biorhythm.average)}
           </DenseText>
         )}
-        <View className="min-h-3.5 flex-row flex-wrap items-center justify-center pt-0.5">
-          {biorhythm?.critical.map((key) => (
-            <SeriesIcon key={key} seriesKey={key} size={12} />
-          ))}
-          {syzygyName && <SyzygySymbol phaseName={syzygyName} />}
-        </View>
+        {symbolLabel !== '' && (
+          <View
+            role="img"
+            aria-label={symbolLabel}
+            className="flex-row flex-wrap items-center justify-center pt-0.5"
+          >
+            {biorhythm?.critical.map((key) => (
+              <SeriesIcon key={key} seriesKey={key} size={12} />
+            ))}
+            {syzygyName && <SyzygySymbol phaseName={syzygyName} />}
+          </View>
+        )}
       </View>
     </Touchable>
   );

@@ -12,6 +12,47 @@ import { getVisibleDays, ZOOM_PRESETS } from '@/lib/charts/viewport';
 
 import { InteractiveChart } from './InteractiveChart';
 import type { ChartControls } from '../hooks/useChartControls';
+import { useViewportState } from '../hooks/useViewportState';
+
+function RangeTitle({ controls }: { controls: ChartControls }) {
+  const { t } = useTranslation();
+  const { today } = useClock();
+  const { formatDateRange } = useFormatter();
+  const { firstDay, lastDay, dayCount } = getVisibleDays(useViewportState(controls.labelViewport));
+
+  return (
+    <View className="flex-1">
+      <DenseText
+        role="heading"
+        size={15}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="font-bold"
+      >
+        {formatDateRange(addCalendarDays(today, firstDay), addCalendarDays(today, lastDay))}
+      </DenseText>
+      <DenseText size={13} className="text-muted">
+        {t('dates.dayCount', { dayCount })}
+      </DenseText>
+    </View>
+  );
+}
+
+function ZoomControl({ controls }: { controls: ChartControls }) {
+  const { t } = useTranslation();
+  const { dayCount } = getVisibleDays(useViewportState(controls.labelViewport));
+
+  return (
+    <SegmentedControl
+      label={t('chart.zoom')}
+      values={ZOOM_PRESETS}
+      selectedValue={ZOOM_PRESETS.includes(dayCount) ? dayCount : null}
+      onSelect={controls.zoomToSpan}
+      getLabel={(spanDays) => t('chart.zoomLevel', { dayCount: spanDays })}
+      getSpokenLabel={(spanDays) => t('dates.dayCount', { dayCount: spanDays })}
+    />
+  );
+}
 
 export function ChartCard({
   birthDate,
@@ -21,38 +62,14 @@ export function ChartCard({
   controls: ChartControls;
 }) {
   const { t } = useTranslation();
-  const { today } = useClock();
-  const { formatDateRange } = useFormatter();
-  const { firstDay, lastDay, dayCount } = getVisibleDays(controls.labelViewport);
-
   return (
     <Card className="flex-1 gap-1.5 p-3">
       <View className="flex-row items-center gap-2 pl-1">
-        <View className="flex-1">
-          <DenseText
-            role="heading"
-            size={15}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="font-bold"
-          >
-            {formatDateRange(addCalendarDays(today, firstDay), addCalendarDays(today, lastDay))}
-          </DenseText>
-          <DenseText size={13} className="text-muted">
-            {t('dates.dayCount', { dayCount })}
-          </DenseText>
-        </View>
+        <RangeTitle controls={controls} />
         <ChipButton label={t('dates.today')} onPress={controls.returnToToday} />
       </View>
       <InteractiveChart birthDate={birthDate} controls={controls} />
-      <SegmentedControl
-        label={t('chart.zoom')}
-        values={ZOOM_PRESETS}
-        selectedValue={ZOOM_PRESETS.includes(dayCount) ? dayCount : null}
-        onSelect={controls.zoomToSpan}
-        getLabel={(spanDays) => t('chart.zoomLevel', { dayCount: spanDays })}
-        getSpokenLabel={(spanDays) => t('dates.dayCount', { dayCount: spanDays })}
-      />
+      <ZoomControl controls={controls} />
     </Card>
   );
 }

@@ -11,11 +11,12 @@ import type { Viewport } from '@/lib/charts/plot';
 import { getLabelDays, getLabelStep } from '@/lib/charts/viewport';
 
 import { DayColumn } from './DayColumn';
+import { useViewportState } from '../hooks/useViewportState';
 
 interface DateAxisProps {
   plotWidth: number;
   viewport: DerivedValue<Viewport>;
-  labelViewport: Viewport;
+  labelViewport: DerivedValue<Viewport>;
 }
 
 interface DateTickProps extends Omit<DateAxisProps, 'labelViewport'> {
@@ -46,12 +47,13 @@ function DateTick(props: DateTickProps) {
 
 export function DateAxis({ plotWidth, viewport, labelViewport }: DateAxisProps) {
   const tickWidth = TICK_WIDTH * useTheme().denseFontScale;
-  const stepDays = getLabelStep(labelViewport.spanDays, plotWidth, tickWidth);
+  const labelRange = useViewportState(labelViewport);
+  const stepDays = getLabelStep(labelRange.spanDays, plotWidth, tickWidth);
 
   return (
     <View className="h-5">
       {plotWidth > 0 &&
-        getLabelDays(labelViewport, stepDays).map((day) => (
+        getLabelDays(labelRange, stepDays).map((day) => (
           <DateTick
             key={day}
             day={day}

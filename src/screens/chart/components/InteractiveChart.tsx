@@ -44,6 +44,7 @@ export function InteractiveChart({
     spokenValue,
     onSelectDay: selectDay,
   });
+  const isMeasured = plot.width > 0;
   const layerProps = { plot, viewport, todayIndex, rhythmKeys };
 
   return (
@@ -52,12 +53,10 @@ export function InteractiveChart({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1">
           <View testID="chart-plot" onLayout={onPlotLayout} className="flex-1 overflow-hidden">
-            {plot.width > 0 && (
-              <>
-                <ChartCanvas {...layerProps} />
-                <SelectionMarker {...layerProps} day={selectedDay} />
-                {showDailyValues && <ValueLabels {...layerProps} labelViewport={labelViewport} />}
-              </>
+            {isMeasured && <ChartCanvas {...layerProps} />}
+            {isMeasured && <SelectionMarker {...layerProps} day={selectedDay} />}
+            {isMeasured && showDailyValues && (
+              <ValueLabels {...layerProps} labelViewport={labelViewport} />
             )}
           </View>
           <DateAxis plotWidth={plot.width} viewport={viewport} labelViewport={labelViewport} />

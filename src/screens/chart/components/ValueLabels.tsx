@@ -1,3 +1,5 @@
+import type { DerivedValue } from 'react-native-reanimated';
+
 import { DenseText } from '@/components/Text';
 import { useTheme } from '@/contexts/useTheme';
 import { calculateValue } from '@/domain/biorhythm';
@@ -8,6 +10,7 @@ import { formatValue } from '@/lib/numberFormat';
 
 import { DayColumn } from './DayColumn';
 import type { LayerProps } from './layerProps';
+import { useViewportState } from '../hooks/useViewportState';
 
 interface ValueColumnProps extends LayerProps {
   day: number;
@@ -66,11 +69,12 @@ function ValueColumn({
 export function ValueLabels({
   labelViewport,
   ...layerProps
-}: LayerProps & { labelViewport: Viewport }) {
+}: LayerProps & { labelViewport: DerivedValue<Viewport> }) {
   const width = COLUMN_WIDTH * useTheme().denseFontScale;
-  const stepDays = getLabelStep(labelViewport.spanDays, layerProps.plot.width, width);
+  const labelRange = useViewportState(labelViewport);
+  const stepDays = getLabelStep(labelRange.spanDays, layerProps.plot.width, width);
 
-  return getLabelDays(labelViewport, stepDays)
+  return getLabelDays(labelRange, stepDays)
     .filter((day) => layerProps.todayIndex + day >= 0)
     .map((day) => (
       <ValueColumn key={day} {...layerProps} day={day} width={width} stepDays={stepDays} />

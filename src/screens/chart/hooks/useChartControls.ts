@@ -18,17 +18,15 @@ const PLOT_VERTICAL_INSET = 10;
 export type ChartControls = ReturnType<typeof useChartControls>;
 
 /** The selected day, the viewport, and the actions that change them together. */
-export function useChartControls() {
+export function useChartControls(onTouchChange: (isTouching: boolean) => void) {
   const { width, height, onLayout } = useLayoutSize();
   const [selectedDay, setSelectedDay] = useState(0);
-  // A native gesture cancels React Native's touch events, so the gesture reports its own touches.
-  const [isPlotTouched, setIsPlotTouched] = useState(false);
   const plot: Plot = { width, height, verticalInset: PLOT_VERTICAL_INSET };
 
   const { viewport, labelViewport, gesture, animateViewport } = useChartViewport({
     plotWidth: width,
     onTapDay: (day) => setSelectedDay(clampValue(day, FIRST_DAY, LAST_DAY)),
-    onTouchChange: setIsPlotTouched,
+    onTouchChange,
   });
 
   const selectDay = (day: number) => {
@@ -52,7 +50,7 @@ export function useChartControls() {
     labelViewport,
     gesture,
     selectedDay,
-    isPlotTouched,
+
     selectDay,
     zoomToSpan,
     returnToToday,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -14,10 +13,9 @@ import { convertXToDay, type Viewport } from '@/lib/charts/plot';
 import {
   areLabelsStale,
   clampViewport,
-  DEFAULT_SPAN_DAYS,
   FIRST_DAY,
   getMaximumStartDay,
-  getTodayViewport,
+  INITIAL_VIEWPORT,
   panViewport,
   zoomViewport,
 } from '@/lib/charts/viewport';
@@ -28,7 +26,6 @@ interface ChartViewportOptions {
   onTouchChange: (isTouching: boolean) => void;
 }
 
-const INITIAL_VIEWPORT = getTodayViewport(DEFAULT_SPAN_DAYS);
 const TIMING = { duration: 400 };
 const TAP_MAXIMUM_DISTANCE = 10;
 
@@ -36,8 +33,7 @@ const TAP_MAXIMUM_DISTANCE = 10;
 export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartViewportOptions) {
   const startDay = useSharedValue(INITIAL_VIEWPORT.startDay);
   const spanDays = useSharedValue(INITIAL_VIEWPORT.spanDays);
-  const publishedViewport = useSharedValue(INITIAL_VIEWPORT);
-  const [labelViewport, setLabelViewport] = useState(INITIAL_VIEWPORT);
+  const labelViewport = useSharedValue(INITIAL_VIEWPORT);
 
   const getViewport = () => {
     'worklet';
@@ -50,10 +46,9 @@ export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartVi
     spanDays.set(nextViewport.spanDays);
   };
 
-  const publishViewport = () => {
+  const updateLabels = () => {
     'worklet';
-    publishedViewport.set(getViewport());
-    scheduleOnRN(setLabelViewport, getViewport());
+    labelViewport.set(getViewport());
   };
 
   const viewport = useDerivedValue(getViewport);
@@ -61,7 +56,7 @@ export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartVi
   useAnimatedReaction(
     () => viewport.get(),
     (currentViewport) => {
-      if (areLabelsStale(publishedViewport.get(), currentViewport)) publishViewport();
+      if (areLabelsStale(labelViewport.get(), currentViewport)) updateLabels();
     },
   );
 
@@ -77,10 +72,10 @@ export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartVi
     .onEnd(({ velocityX }) => {
       const velocityFactor = spanDays.get() / plotWidth;
       const clamp: [number, number] = [FIRST_DAY, getMaximumStartDay(spanDays.get())];
-      startDay.set(withDecay({ velocity: -velocityX, velocityFactor, clamp }, publishViewport));
+      startDay.set(withDecay({ velocity: -velocityX, velocityFactor, clamp }, updateLabels));
     })
     .onFinalize(() => {
-      publishViewport();
+      updateLabels();
       scheduleOnRN(onTouchChange, false);
     });
 
@@ -89,7 +84,7 @@ export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartVi
     .onChange(({ scaleChange, focalX }) =>
       setViewport(zoomViewport(getViewport(), scaleChange, focalX / plotWidth)),
     )
-    .onEnd(() => publishViewport());
+    .onEnd(() => updateLabels());
 
   const tap = Gesture.Tap()
     .withTestId('chart-tap')
@@ -100,16 +95,16 @@ export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartVi
 
   const animateViewport = (getTarget: (currentViewport: Viewport) => Viewport) => {
     const target = getTarget(getViewport());
-    startDay.set(withTiming(target.startDay, TIMING, publishViewport));
-    spanDays.set(withTiming(target.spanDays, TIMING, publishViewport));
+    startDay.set(withTiming(target.startDay, TIMING, updateLabels));
+    spanDays.set(withTiming(target.spanDays, TIMING, updateLabels));
   };
 
   return {
     /** Changes on every frame. */
     viewport,
-    /** React's copy of `viewport`: updated at rest, and whenever the labels become stale. */
+    /** Follows `viewport` only at rest and when the labels become stale. React renders from it. */
     labelViewport,
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    gesture: Gesture.Race(tap, Gesture.Simultaneous(pinch, pan)),
     animateViewport,
   };
 }

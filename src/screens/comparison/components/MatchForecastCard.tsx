@@ -8,6 +8,7 @@ import { RingSymbol } from '@/components/charts/Legend';
 import { type ChartPoint, LineChart } from '@/components/charts/LineChart';
 import { CardHeader, CardValue, ContentCard } from '@/components/ContentCard';
 import { ListRow } from '@/components/list/ListRow';
+import { DenseText } from '@/components/Text';
 import { useFormatter } from '@/contexts/useFormatter';
 import { useTheme } from '@/contexts/useTheme';
 import { addCalendarDays } from '@/domain/calendarDate';
@@ -19,7 +20,6 @@ import { createInterpolatedCurve } from '@/lib/charts/curve';
 import { convertPercentToValue, convertXToDay } from '@/lib/charts/plot';
 import { formatPercent } from '@/lib/numberFormat';
 import { EXTREMUM_COLORS } from '@/theme/averageColors';
-import { DenseText } from '@/components/Text';
 
 import type { ProfilePair } from '../hooks/useComparedProfiles';
 

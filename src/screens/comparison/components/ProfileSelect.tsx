@@ -21,12 +21,15 @@ export function ProfileSelect({ label, profile, onSelect }: ProfileSelectProps) 
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${profile.name}`}
         onPress={sheet.open}
         className={`flex-row items-center gap-2 rounded-3xl bg-surface p-2.5 shadow-surface ${isLargeText ? '' : 'flex-1'}`}
       >
         <ProfileAvatar profile={profile} size={32} />
-        <Text numberOfLines={1} className="-mr-1 flex-1 font-medium text-sm xs:text-base">
+        <Text
+          aria-label={`${label}: ${profile.name}`}
+          numberOfLines={1}
+          className="-mr-1 flex-1 font-medium text-sm xs:text-base"
+        >
           {profile.name}
         </Text>
         <ChevronDown size={16} color={colors.muted} />

@@ -35,7 +35,7 @@ export function BirthDateField({ fields, validDate, error, onChange }: BirthDate
       <View className="flex-row gap-2">
         {dateFieldOrder.map((key, index) => (
           <View key={key} className="gap-1" style={{ flex: key === 'year' ? 1.35 : 1 }}>
-            <Caption aria-hidden className="px-1.5 text-xs">
+            <Caption aria-hidden className="pl-1.5 text-xs">
               {t(`editor.dateFields.${key}`)}
             </Caption>
             <FormInput

@@ -13,7 +13,7 @@ import { useFormatter } from '@/contexts/useFormatter';
 import { useTheme } from '@/contexts/useTheme';
 import { findBiorhythm } from '@/domain/biorhythm';
 import type { Profile } from '@/domain/profile';
-import { describeBiorhythm, joinParts } from '@/lib/descriptions';
+import { describeValue, joinParts } from '@/lib/descriptions';
 import { formatValue } from '@/lib/numberFormat';
 import { getAverageColor } from '@/theme/averageColors';
 
@@ -39,16 +39,7 @@ export function ProfileCard({ profile, isActive, onActivate, onEdit }: ProfileCa
     <View
       className={`rounded-3xl border-2 bg-surface shadow-surface ${isActive ? 'border-accent' : 'border-surface'}`}
     >
-      <Touchable
-        aria-label={joinParts([
-          name,
-          isActive && t('profiles.active'),
-          birthLabel,
-          biorhythm && describeBiorhythm(t, biorhythm),
-        ])}
-        onPress={onActivate}
-        className="gap-3 p-3.5"
-      >
+      <Touchable onPress={onActivate} className="gap-3 p-3.5">
         <View className={isLargeText ? 'gap-2' : 'flex-row gap-3 pr-12'}>
           <ProfileAvatar profile={profile} size={44} />
           <View className={isLargeText ? '' : 'flex-1'}>
@@ -66,6 +57,7 @@ export function ProfileCard({ profile, isActive, onActivate, onEdit }: ProfileCa
           <View className="flex-row flex-wrap items-center justify-between gap-y-2">
             <InlineValues biorhythm={biorhythm} />
             <StatusChip
+              spokenLabel={describeValue(t, 'average', biorhythm.average)}
               label={`Ø ${formatValue(biorhythm.average)}`}
               prefix={
                 <View
