@@ -5,7 +5,6 @@ import { Suspense, use } from 'react';
 import { BackHandler } from 'react-native';
 
 import { deviceClock } from '@/adapters/deviceClock';
-import { expoLocale } from '@/adapters/expoLocale';
 import type { Services } from '@/services/services';
 
 import { parameters } from './parameters';
@@ -13,6 +12,7 @@ import { Preview } from './Preview';
 import { BrowserDateTimeDialog } from './standIns/BrowserDateTimeDialog';
 import { browserFiles } from './standIns/files';
 import { launcherNotifications, launcherWidgets } from './standIns/launcher';
+import { browserLocale } from './standIns/locale';
 import { createPreviewRepository } from './standIns/repository';
 import { browserSystem } from './standIns/system';
 import './preview.css';
@@ -21,7 +21,7 @@ async function createServices(): Promise<Services> {
   return {
     repository: await createPreviewRepository(),
     clock: deviceClock,
-    locale: expoLocale,
+    locale: browserLocale,
     notifications: launcherNotifications,
     widgets: launcherWidgets,
     files: browserFiles,

@@ -6,10 +6,15 @@
 
   html:not([data-frame='off']) body {
     width: 390px;
-    height: min(100%, 844px);
-    margin: max(0px, 50vh - 422px) auto 0 !important;
-    clip-path: inset(0 round 28px);
+    margin: 0 auto !important;
     transform: translateZ(0);
+  }
+
+  /* Overlays take their width from the window. */
+  @layer base {
+    html:not([data-frame='off']) div {
+      max-width: 390px;
+    }
   }
 }
 
@@ -29,6 +34,11 @@
 
 input {
   outline: none !important;
+}
+
+/* React Native does not shrink flex items by default. */
+svg {
+  flex-shrink: 0;
 }
 
 /* The remaining rules correct HeroUI defects that exist only in the browser. */

@@ -118,6 +118,11 @@ describe.each([
       },
     );
 
+    it('keeps the active profile if the restored settings name none', async () => {
+      const { settings } = await repository.restoreBackup([], { activeProfileId: null });
+      expect(settings.activeProfileId).toBe('alex');
+    });
+
     it('changes nothing on a second restore', async () => {
       const expected = await repository.restoreBackup([KIM], { paletteId: 1 });
       expect(await repository.restoreBackup([KIM], { paletteId: 1 })).toEqual(expected);

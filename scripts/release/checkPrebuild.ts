@@ -48,16 +48,11 @@ before(() => {
   symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'), 'junction');
   // Expo reads a relative template path as a GitHub address.
   const templatePath = resolve('node_modules/expo/template.tgz');
-  execFileSync('npm', [
-    'run',
-    'expo',
-    '--',
-    'prebuild',
-    '--no-install',
-    '--template',
-    templatePath,
-    projectDirectory,
-  ]);
+  execFileSync(
+    'npm',
+    ['run', 'expo', '--', 'prebuild', '--no-install', '--template', templatePath],
+    { cwd: projectDirectory },
+  );
 });
 
 after(() => rmSync(projectDirectory, { recursive: true }));

@@ -1,7 +1,9 @@
 import { test } from '../../e2e/helpers/preview';
 import { openScene, SCENES } from '../../e2e/helpers/scenes';
 
-const MAXIMUM_HEIGHT = 4000;
+const MAXIMUM_HEIGHT = 8000;
+/** Images and list rows that the resize reveals need a moment to load. */
+const RESIZE_DELAY_MILLISECONDS = 400;
 
 const VARIANTS = [
   ...['light', 'dark'].flatMap((colorScheme) =>
@@ -11,6 +13,7 @@ const VARIANTS = [
     ]),
   ),
   { colorScheme: 'light', locale: 'de-DE', width: 320, height: 640, fontScale: 2 },
+  { colorScheme: 'dark', locale: 'en-US', width: 320, height: 568, fontScale: 1 },
   { colorScheme: 'dark', locale: 'en-US', width: 430, height: 932, fontScale: 1 },
   { colorScheme: 'light', locale: 'en-US', width: 820, height: 1180, fontScale: 1 },
 ];
@@ -41,6 +44,7 @@ for (const { colorScheme, locale, width, height, fontScale } of VARIANTS) {
           width,
           height: Math.min(height + hiddenHeight, MAXIMUM_HEIGHT),
         });
+        await page.waitForTimeout(RESIZE_DELAY_MILLISECONDS);
         await page.screenshot({ path: `build/screenshots/${variantName}/${sceneName}.png` });
       });
     }

@@ -29,7 +29,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
-  const maxHeight = useWindowDimensions().height * 0.8;
+  const maxHeight = useWindowDimensions().height * 0.85;
 
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
@@ -44,28 +44,28 @@ export function ConfirmDialog({
     <Dialog isOpen={isOpen} onOpenChange={onClose} className="absolute">
       <Dialog.Portal>
         <Dialog.Overlay />
-        <Dialog.Content isSwipeable={false} className="w-full max-w-md self-center">
-          <ScrollView
-            style={{ maxHeight }}
-            contentContainerClassName="gap-3"
-            alwaysBounceVertical={false}
-          >
+        <Dialog.Content
+          isSwipeable={false}
+          className="w-full max-w-md gap-3 self-center"
+          style={{ maxHeight }}
+        >
+          <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>
             <View className="gap-1.5 pb-2">
               <Dialog.Title className="font-bold">{title}</Dialog.Title>
               {message && <Dialog.Description>{message}</Dialog.Description>}
             </View>
             {children}
-            <PillButton
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={confirmAndClose}
-            />
-            <PillButton
-              label={cancelLabel ?? t('actions.cancel')}
-              variant="tertiary"
-              onPress={onClose}
-            />
           </ScrollView>
+          <PillButton
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={confirmAndClose}
+          />
+          <PillButton
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="tertiary"
+            onPress={onClose}
+          />
         </Dialog.Content>
       </Dialog.Portal>
     </Dialog>

@@ -32,8 +32,7 @@ export function Header({ title, isRoot = false, actions }: HeaderProps) {
         <DenseText
           role="heading"
           size={isRoot ? 30 : 22}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+
           className="flex-1 pl-1 font-bold tracking-tight"
         >
           {title}

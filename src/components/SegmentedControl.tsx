@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             key={value}
             value={String(value)}
 
-            className="min-h-11 min-w-11 grow px-1 active:opacity-60"
+            className="min-h-11 min-w-11 grow px-0 active:opacity-60"
           >
             <DenseText
               aria-label={getSpokenLabel?.(value)}

@@ -14,6 +14,8 @@ import { DenseText } from './Text';
 interface SheetProps extends PropsWithChildren {
   title: string;
   disclosure: Disclosure;
+  /** The height of a scrolling sheet, as a fraction of the window. */
+  heightRatio?: number;
 }
 
 interface SheetFrameProps extends SheetProps {
@@ -21,10 +23,14 @@ interface SheetFrameProps extends SheetProps {
   scrollableRef?: ComponentProps<typeof BottomSheet>['scrollableRef'];
 }
 
-const SCROLLABLE_DETENT = 0.85;
-
 /** A bottom sheet that is mounted only while it is open or closing. */
-export function SheetFrame({ title, disclosure, scrollableRef, children }: SheetFrameProps) {
+export function SheetFrame({
+  title,
+  disclosure,
+  heightRatio = 0.85,
+  scrollableRef,
+  children,
+}: SheetFrameProps) {
   const { t } = useTranslation();
   const { isOpen, close } = disclosure;
   const sheetRef = useRef<BottomSheetRef>(null);
@@ -40,7 +46,7 @@ export function SheetFrame({ title, disclosure, scrollableRef, children }: Sheet
   return (
     <BottomSheet
       ref={sheetRef}
-      detents={[scrollableRef ? SCROLLABLE_DETENT : 'auto']}
+      detents={[scrollableRef ? heightRatio : 'auto']}
       scrollableRef={scrollableRef}
       style={scrollableRef && { flex: 1 }}
       grabber={false}
@@ -71,13 +77,13 @@ export function SheetFrame({ title, disclosure, scrollableRef, children }: Sheet
 
 const SHORT_WINDOW_HEIGHT = 700;
 
-/** A sheet that scrolls if its content `isLong`, the text is large or the window is short. */
-export function Sheet({ isLong = false, children, ...props }: SheetProps & { isLong?: boolean }) {
+/** A sheet that scrolls if it has a `heightRatio`, the text is large or the window is short. */
+export function Sheet({ children, ...props }: SheetProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { isLargeText } = useTheme();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
-  if (!isLong && !isLargeText && !isShortWindow)
+  if (!props.heightRatio && !isLargeText && !isShortWindow)
     return <SheetFrame {...props}>{children}</SheetFrame>;
   return (
     <SheetFrame {...props} scrollableRef={scrollViewRef}>

@@ -49,6 +49,7 @@ export function TableRow({
   spokenLabel,
   isLastCellBold = false,
 }: TableRowProps) {
+  const { isLargeText } = useTheme();
   return (
     <View accessible role="group" aria-label={spokenLabel}>
       <RowLayout
@@ -62,7 +63,7 @@ export function TableRow({
         {cells.map((cell, index) => (
           <Text
             key={index}
-            className={`flex-1 text-right text-sm tabular-nums ${isLastCellBold && index === cells.length - 1 ? 'font-bold' : 'font-medium'}`}
+            className={`flex-1 text-right tabular-nums ${isLargeText ? 'text-xs' : 'text-sm'} ${isLastCellBold && index === cells.length - 1 ? 'font-bold' : 'font-medium'}`}
           >
             {cell}
           </Text>

@@ -38,7 +38,7 @@ export const PERIOD_DAYS: Record<PeriodicKey, number> = {
 };
 
 /** A composite rhythm is the mean of two periodic rhythms. */
-export const COMPOSITE_COMPONENTS: Record<CompositeKey, readonly [PeriodicKey, PeriodicKey]> = {
+const COMPOSITE_COMPONENTS: Record<CompositeKey, readonly [PeriodicKey, PeriodicKey]> = {
   passion: ['physical', 'emotional'],
   wisdom: ['emotional', 'intellectual'],
   mastery: ['physical', 'intellectual'],

@@ -25,9 +25,15 @@ export function useNotificationSync(): void {
     const context = createContentContext(services, language);
     const { t } = context;
     if (notifyEnabled) notifications.registerChannel(t('notification.daily')).catch(logError);
+
+    const reportFailure = async (error: unknown) => {
+      // iOS can reject scheduling without permission, which Settings already explains.
+      if (await notifications.hasPermission()) showErrorToast(t('errors.schedule'), error);
+    };
     notifications
       .replaceSchedule(planNotifications(appData, context))
-      .catch((error: unknown) => showErrorToast(t('errors.schedule'), error));
+      .catch(reportFailure)
+      .catch(logError);
   });
 
   useEffect(() => {

@@ -18,8 +18,8 @@ interface DateConvention {
 }
 
 const GERMAN: DateConvention = {
-  long: 'd. MMMM',
-  short: 'd. MMM',
+  long: 'd.\u00a0MMMM',
+  short: 'd.\u00a0MMM',
   shortWeekdayPrefix: 'EEE, ',
   yearSuffix: ' y',
   fieldOrder: ['day', 'month', 'year'],

@@ -11,7 +11,10 @@ export interface Repository {
   /** Clears all references to `profileId`. If it was active, `successorId` becomes active. */
   deleteProfile: (profileId: string, successorId: string | null) => Promise<AppData>;
   updateSettings: (changes: Partial<Settings>) => Promise<Settings>;
-  /** Merges `profiles` by id, where the later `updatedAt` wins, and applies `settingsChanges`. */
+  /**
+   * Merges `profiles` by id, where the later `updatedAt` wins, and applies `settingsChanges`.
+   * A null `activeProfileId` keeps the active profile.
+   */
   restoreBackup: (profiles: Profile[], settingsChanges: Partial<Settings>) => Promise<AppData>;
   readWidgetConfigs: () => Promise<WidgetConfig[]>;
   saveWidgetConfig: (config: WidgetConfig) => Promise<void>;

@@ -45,7 +45,10 @@ export function createMemoryRepository(): Repository {
     restoreBackup: async (profiles, settingsChanges) => {
       const { added, updated } = planProfileMerge([...profilesById.values()], profiles);
       for (const profile of [...added, ...updated]) profilesById.set(profile.id, profile);
-      await updateSettings(settingsChanges);
+      await updateSettings({
+        ...settingsChanges,
+        activeProfileId: settingsChanges.activeProfileId ?? settings.activeProfileId,
+      });
       await ensureActiveProfile(profiles[0]);
       return readAppData();
     },

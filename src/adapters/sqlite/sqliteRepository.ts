@@ -81,8 +81,10 @@ export function createSqliteRepository(openDatabase: () => Promise<Database>): R
       runTransaction(async (database) => {
         const { added, updated } = planProfileMerge(await readProfiles(database), profiles);
         await upsertProfiles(database, [...added, ...updated]);
-        await updateSettings(database, settingsChanges);
         await ensureActiveProfile(database, profiles[0]);
+        const activeProfileId =
+          settingsChanges.activeProfileId ?? (await readSettings(database)).activeProfileId;
+        await updateSettings(database, { ...settingsChanges, activeProfileId });
         return readAppData(database);
       }),
 

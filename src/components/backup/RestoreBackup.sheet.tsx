@@ -56,7 +56,7 @@ export function RestoreBackupSheet({
   };
 
   return (
-    <Sheet title={t('backup.restore')} disclosure={disclosure} isLong>
+    <Sheet title={t('backup.restore')} disclosure={disclosure} heightRatio={0.7}>
       <RowGroup variant="secondary">
         <ListRow
           icon={UserPlus}

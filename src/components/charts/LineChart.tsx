@@ -12,7 +12,7 @@ import { DenseText } from '../Text';
 import { PointMark, ReferenceLine } from './ChartMarks';
 import { CURVE_TRANSFORM, getStrokeProps } from './curveProps';
 
-export interface ChartSeries {
+interface ChartSeries {
   key: string;
   curve: Curve;
   color: string;

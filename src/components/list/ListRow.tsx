@@ -38,6 +38,7 @@ export function ListRow({
   return (
     <ListGroup.Item
       role={onPress && 'button'}
+      focusable={onPress !== undefined}
       onPress={onPress}
       className={`min-h-14 py-3 ${onPress ? 'active:opacity-60' : ''}`}
       {...accessibilityProps}

@@ -24,7 +24,7 @@ interface ProfilePickerSheetProps {
 }
 
 /** Longer lists are virtualized and have a search field. */
-const SHORT_LIST_LENGTH = 6;
+const SHORT_LIST_LENGTH = 5;
 
 function filterProfiles(profiles: Profile[], query: string): Profile[] {
   const searchKey = createSearchKey(query);

@@ -47,7 +47,7 @@ export function MeasureSelect<Key extends MeasureKey>({
         </DenseText>
         <ChevronDown size={16} color={colors.muted} />
       </Touchable>
-      <Sheet title={t('finder.rhythm')} disclosure={sheet} isLong>
+      <Sheet title={t('finder.rhythm')} disclosure={sheet} heightRatio={0.65}>
         <RowGroup variant="secondary">
           {measureKeys.map((key) => (
             <ChoiceRow

@@ -16,6 +16,8 @@ const MAXIMUM_LABEL_STEP_DAYS = 120;
 
 /** Labels are rendered for this fraction of the span beyond each edge of the viewport. */
 const LABEL_OVERSCAN_RATIO = 0.5;
+const STALE_SHIFT_RATIO = 0.4;
+const STALE_ZOOM_RATIO = 1.6;
 
 export function getMaximumStartDay(spanDays: number): number {
   'worklet';
@@ -78,7 +80,6 @@ export function getVisibleDays({ startDay, spanDays }: Viewport) {
 
 /** The smallest step in days at which labels of `labelWidth` pixels do not overlap. */
 export function getLabelStep(spanDays: number, plotWidth: number, labelWidth: number): number {
-  'worklet';
   const minimumStepDays = (labelWidth * spanDays) / plotWidth;
   return (
     LABEL_STEPS_DAYS.find((stepDays) => stepDays >= minimumStepDays) ?? MAXIMUM_LABEL_STEP_DAYS
@@ -98,5 +99,5 @@ export function areLabelsStale(labelViewport: Viewport, viewport: Viewport): boo
   'worklet';
   const shiftRatio = Math.abs(viewport.startDay - labelViewport.startDay) / labelViewport.spanDays;
   const zoomRatio = viewport.spanDays / labelViewport.spanDays;
-  return shiftRatio > LABEL_OVERSCAN_RATIO * 0.8 || zoomRatio > 1.4 || zoomRatio < 1 / 1.4;
+  return shiftRatio > STALE_SHIFT_RATIO || Math.max(zoomRatio, 1 / zoomRatio) > STALE_ZOOM_RATIO;
 }

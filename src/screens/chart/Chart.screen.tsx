@@ -65,7 +65,7 @@ export function ChartScreen() {
           <ChartLegend />
         </ScrollView>
       </ScreenLayout>
-      <Sheet title={t('chart.options')} disclosure={optionsSheet} isLong>
+      <Sheet title={t('chart.options')} disclosure={optionsSheet} heightRatio={0.6}>
         <ChartOptions variant="secondary" />
       </Sheet>
     </View>

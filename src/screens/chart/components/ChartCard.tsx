@@ -1,3 +1,4 @@
+import { useTheme } from '@/contexts/useTheme';
 import { Card } from 'heroui-native/card';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +18,7 @@ import { useViewportState } from '../hooks/useViewportState';
 function RangeTitle({ controls }: { controls: ChartControls }) {
   const { t } = useTranslation();
   const { today } = useClock();
+  const { isLargeText } = useTheme();
   const { formatDateRange } = useFormatter();
   const { firstDay, lastDay, dayCount } = getVisibleDays(useViewportState(controls.labelViewport));
 
@@ -24,14 +26,14 @@ function RangeTitle({ controls }: { controls: ChartControls }) {
     <View className="flex-1">
       <DenseText
         role="heading"
-        size={15}
+        size={isLargeText ? 12.5 : 15}
         numberOfLines={1}
         adjustsFontSizeToFit
         className="font-bold"
       >
         {formatDateRange(addCalendarDays(today, firstDay), addCalendarDays(today, lastDay))}
       </DenseText>
-      <DenseText size={13} className="text-muted">
+      <DenseText size={12} className="text-muted">
         {t('dates.dayCount', { dayCount })}
       </DenseText>
     </View>

@@ -115,7 +115,7 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
                 ...extremes.map(({ day, color }) => createPoint(day, color, 'ring')),
               ]}
               markedDay={selectedDay}
-              tickCount={5}
+              tickCount={3}
               getTickLabel={(day) => formatDayAndMonth(addCalendarDays(date, day))}
               spokenSummary={title}
             />
