@@ -11,7 +11,7 @@
   --breakpoint-xs: 22.5rem;
 }
 
-/* These replace HeroUI tokens: text needs 4.5:1 contrast, and controls must stand out in sheets. */
+/* These replace HeroUI tokens, so that text has 4.5:1 contrast and overlays stand out. */
 @layer theme {
   :root {
     @variant light {
@@ -23,6 +23,7 @@
       --danger: #cc1f30;
       --backdrop: rgba(0, 0, 0, 0.4);
       --surface-shadow: 0 1px 2px 0 rgba(0, 0, 0, 0.05);
+      --overlay-shadow: 0 0 0 1px rgba(0, 0, 0, 0.08), 0 8px 28px 0 rgba(0, 0, 0, 0.2);
     }
 
     @variant dark {
@@ -34,6 +35,7 @@
       --surface-secondary: #222226;
       --backdrop: rgba(0, 0, 0, 0.65);
       --surface-shadow: 0 1px 2px 0 rgba(0, 0, 0, 0.4);
+      --overlay-shadow: 0 0 0 1px rgba(255, 255, 255, 0.18), 0 8px 28px 0 rgba(0, 0, 0, 0.6);
     }
   }
 }

@@ -2,19 +2,7 @@ import { addCalendarDays, type IsoDate } from '@/domain/calendarDate';
 import { createRange } from '@/domain/math';
 import type { Profile } from '@/domain/profile';
 
-function createProfile(name: string, birthDate: IsoDate, fields: Partial<Profile> = {}): Profile {
-  const createdAt = '2027-01-01T09:00:00.000Z';
-  return {
-    id: name,
-    name,
-    birthDate,
-    birthTime: null,
-    color: null,
-    createdAt,
-    updatedAt: createdAt,
-    ...fields,
-  };
-}
+import { createProfile } from '../test/fixtures/profiles';
 
 const FAMILY = [
   createProfile('Alex', '1988-05-03', { color: '#3b93f7' }),

@@ -41,6 +41,7 @@ export class Preview {
   }
 
   async pressInDialog(name) {
+    await this.waitForAnimations();
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
   }
 
@@ -66,7 +67,7 @@ export class Preview {
 
   async openProfileList() {
     await this.press(this.text.profiles.switch);
-    await this.press(this.text.profiles.manage);
+    await this.pressInDialog(this.text.profiles.manage);
     await this.waitUntilSheetCloses();
   }
 

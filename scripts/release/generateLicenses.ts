@@ -7,6 +7,7 @@ const OUTPUT_PATH = 'src/assets/licenses.json';
 const COPYRIGHT_LINE = /^\s*Copyright (\(c\)|©|\d{4}).*$/gim;
 
 interface LicenseGroup {
+  licenseName: string;
   packageNames: string[];
   copyrights: string[];
   terms: string;
@@ -41,6 +42,7 @@ function readLicenses(directory: string): LicenseGroup[] {
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
     .map((fileName) => readFileSync(join(directory, fileName), 'utf8'));
   const createGroup = (text: string, terms: string) => ({
+    licenseName: license,
     packageNames: [name],
     copyrights: (text.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()),
     terms,
@@ -52,11 +54,15 @@ function readLicenses(directory: string): LicenseGroup[] {
 }
 
 const groupsByTerms = new Map<string, LicenseGroup>();
-for (const { packageNames, copyrights, terms } of listBundledPackageDirectories().flatMap(
-  readLicenses,
-)) {
+for (const {
+  licenseName,
+  packageNames,
+  copyrights,
+  terms,
+} of listBundledPackageDirectories().flatMap(readLicenses)) {
   const group = groupsByTerms.get(terms);
   groupsByTerms.set(terms, {
+    licenseName: group?.licenseName ?? licenseName,
     packageNames: [...new Set([...(group?.packageNames ?? []), ...packageNames])],
     copyrights: [...new Set([...(group?.copyrights ?? []), ...copyrights])],
     terms,

@@ -60,6 +60,7 @@ describe('a version 1 file', () => {
     ['CRLF line endings', FIXTURE_JSON.replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(fixture, null, '\t')],
     ['another key order', JSON.stringify(Object.fromEntries(Object.entries(fixture).reverse()))],
+    ['a timestamp at another UTC offset', FIXTURE_JSON.replace('09:15:00.000Z', '10:15:00+01:00')],
     ['unknown keys', FIXTURE_JSON.replaceAll('{', '{"unknown":1,')],
   ])('gives the same result with %s', (_description, content) => {
     expect(parseContent(content)).toEqual(parseContent(FIXTURE_JSON));

@@ -32,6 +32,7 @@ const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
+  v.transform((text) => new Date(text).toISOString()),
 );
 
 export function createProfileSchema(today: IsoDate) {

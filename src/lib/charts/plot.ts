@@ -9,6 +9,9 @@ export interface Viewport {
 /** The range of the charts in cards. With four ticks, the first tick is on day 0. */
 export const OUTLOOK_RANGE: Viewport = { startDay: -5, spanDays: 44 };
 
+/** The pixels that a finger can move and still select a day. */
+export const TAP_MAXIMUM_DISTANCE = 10;
+
 /** The drawing area, in pixels. */
 export interface Plot {
   width: number;

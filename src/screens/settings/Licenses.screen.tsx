@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
 import { CardSeparator } from '@/components/list/VirtualRow';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Text, Title } from '@/components/Text';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { useContentStyle } from '@/layouts/useContentStyle';
 
@@ -21,9 +21,10 @@ export function LicensesScreen() {
         ItemSeparatorComponent={CardSeparator}
         initialNumToRender={2}
         tabIndex={0}
-        renderItem={({ item: { packageNames, copyrights, terms } }) => (
+        renderItem={({ item: { licenseName, packageNames, copyrights, terms } }) => (
           <Card className="gap-3">
-            <Text className="font-medium text-sm">{packageNames.join(', ')}</Text>
+            <Title>{licenseName}</Title>
+            <Text className="text-xs">{packageNames.join(', ')}</Text>
             <Caption className="text-xs">{[...copyrights, '', terms].join('\n').trim()}</Caption>
           </Card>
         )}

@@ -13,7 +13,7 @@ import { describeComponents } from '@/lib/descriptions';
 import { formatValue } from '@/lib/numberFormat';
 
 const SPARKLINE_RANGE = { startDay: -7, spanDays: 30 };
-const SPARKLINE_PLOT = { width: 64, height: 40, verticalInset: 6 };
+const SPARKLINE_PLOT = { width: 56, height: 40, verticalInset: 6 };
 
 interface RhythmRowProps {
   rhythmKey: RhythmKey;
@@ -34,9 +34,9 @@ export function RhythmRow({ rhythmKey, biorhythm, onPress }: RhythmRowProps) {
   return (
     <Touchable
       onPress={onPress}
-      className={`px-4 py-3 ${isLargeText ? '' : 'flex-row items-center'}`}
+      className={`px-4 py-3 ${isLargeText ? '' : 'flex-row items-center gap-1.5'}`}
     >
-      <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
+      <View className={`flex-row items-center gap-2 xs:gap-3 ${isLargeText ? '' : 'flex-1'}`}>
         <SeriesIcon seriesKey={rhythmKey} size={18} />
         <View className="flex-1">
           <Text className="font-medium">{t(`series.${rhythmKey}`)}</Text>
@@ -50,7 +50,7 @@ export function RhythmRow({ rhythmKey, biorhythm, onPress }: RhythmRowProps) {
           series={[{ key: rhythmKey, curve, color, strokeStyle: { width: 2 } }]}
           points={[{ day: 0, value, color, shape: 'dot', radius: 3.5 }]}
         />
-        <Text className="min-w-11.5 text-right font-bold tabular-nums xs:min-w-14">
+        <Text className="min-w-12 text-right font-bold tabular-nums xs:min-w-14">
           {formatValue(value)}
         </Text>
       </View>

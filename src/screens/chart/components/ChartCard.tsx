@@ -1,4 +1,3 @@
-import { useTheme } from '@/contexts/useTheme';
 import { Card } from 'heroui-native/card';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { DenseText } from '@/components/Text';
 import { useClock } from '@/contexts/useClock';
 import { useFormatter } from '@/contexts/useFormatter';
+import { useTheme } from '@/contexts/useTheme';
 import { addCalendarDays, type IsoDate } from '@/domain/calendarDate';
 import { getVisibleDays, ZOOM_PRESETS } from '@/lib/charts/viewport';
 

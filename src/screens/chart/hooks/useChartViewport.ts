@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { convertXToDay, type Viewport } from '@/lib/charts/plot';
+import { convertXToDay, TAP_MAXIMUM_DISTANCE, type Viewport } from '@/lib/charts/plot';
 import {
   areLabelsStale,
   clampViewport,
@@ -27,7 +27,6 @@ interface ChartViewportOptions {
 }
 
 const TIMING = { duration: 400 };
-const TAP_MAXIMUM_DISTANCE = 10;
 
 /** The chart's viewport and the gestures that move it. Both run on the UI thread. */
 export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartViewportOptions) {

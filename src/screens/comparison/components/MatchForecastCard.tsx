@@ -17,13 +17,15 @@ import { clampValue, createRange } from '@/domain/math';
 import { PRIMARY_KEYS } from '@/domain/rhythms';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { createInterpolatedCurve } from '@/lib/charts/curve';
-import { convertPercentToValue, convertXToDay } from '@/lib/charts/plot';
+import { convertPercentToValue, convertXToDay, TAP_MAXIMUM_DISTANCE } from '@/lib/charts/plot';
 import { formatPercent } from '@/lib/numberFormat';
 import { EXTREMUM_COLORS } from '@/theme/averageColors';
 
 import type { ProfilePair } from '../hooks/useComparedProfiles';
 
 const RANGE = { startDay: 0, spanDays: 30 };
+/** A margin of one day keeps the marks of the first and last day inside the plot. */
+const VIEWPORT = { startDay: -1, spanDays: RANGE.spanDays + 2 };
 const CHART_HEIGHT = 150;
 
 function PercentAxis() {
@@ -73,8 +75,10 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
   const tap = Gesture.Tap()
     .withTestId('match-tap')
     .runOnJS(true)
-    .onEnd(({ x }) =>
-      setSelectedDay(clampValue(convertXToDay(x, RANGE, width), 0, RANGE.spanDays - 1)),
+
+    .maxDistance(TAP_MAXIMUM_DISTANCE)
+    .onStart(({ x }) =>
+      setSelectedDay(clampValue(convertXToDay(x, VIEWPORT, width), 0, RANGE.spanDays - 1)),
     );
 
   return (
@@ -102,7 +106,7 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
           >
             <LineChart
               height={CHART_HEIGHT}
-              viewport={RANGE}
+              viewport={VIEWPORT}
               series={[
                 {
                   key: 'match',

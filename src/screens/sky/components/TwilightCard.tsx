@@ -11,6 +11,7 @@ import { TWILIGHT_COLORS } from '@/theme/skyColors';
 export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
   const { t } = useTranslation();
   const rows = useTwilightRows(sunDay);
+  const isPolarDay = sunDay.sunTimes.polar === 'day';
 
   return (
     <ContentCard className="gap-3">
@@ -31,9 +32,10 @@ export function TwilightCard({ sunDay }: { sunDay: SunDay }) {
             cells={[dawn, dusk]}
             spokenLabel={spokenLabel}
           />
-          {absenceNote && <Caption className="pl-4 text-xs">{absenceNote}</Caption>}
+          {!isPolarDay && absenceNote && <Caption className="pl-4 text-xs">{absenceNote}</Caption>}
         </View>
       ))}
+      {isPolarDay && <Caption>{t('sky.polar.day')}</Caption>}
     </ContentCard>
   );
 }

@@ -3,12 +3,17 @@ import { View } from 'react-native';
 
 import { useTwilightRows } from '@/components/sky/useTwilightRows';
 import { Caption, Text } from '@/components/Text';
+import { useFormatter } from '@/contexts/useFormatter';
 import { useTheme } from '@/contexts/useTheme';
 import type { SunDay } from '@/hooks/useSunDay';
 
 export function TwilightSummary({ sunDay }: { sunDay: SunDay }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
+  // Two 12-hour times do not fit side by side in a column.
+  const timesClassName = useFormatter().uses24HourClock
+    ? 'flex-row flex-wrap justify-center gap-x-2'
+    : 'items-center';
   const rows = useTwilightRows(sunDay);
   // During polar day and polar night, the heading of the card is the explanation.
   const absenceNote = sunDay.sunTimes.polar
@@ -31,7 +36,7 @@ export function TwilightSummary({ sunDay }: { sunDay: SunDay }) {
             className={isLargeText ? 'items-start' : 'flex-1 items-center'}
           >
             <Caption className="text-xs text-white/90">{name}</Caption>
-            <View className={`flex-row flex-wrap gap-x-2 ${isLargeText ? '' : 'justify-center'}`}>
+            <View className={isLargeText ? 'flex-row flex-wrap gap-x-4' : timesClassName}>
               <Text className="font-bold text-xs text-white">{dawn}</Text>
               <Text className="font-bold text-xs text-white">{dusk}</Text>
             </View>
