@@ -101,26 +101,28 @@ export function findNextMoonQuarters(instant: Date): MoonQuarter[] {
   })).sort((first, second) => first.instant.getTime() - second.instant.getTime());
 }
 
-function findSyzygyAfter(start: Date, timeZone: string): Syzygy {
-  const { phase } = getMoonIllumination(start);
-  const phaseName = phase < 0.5 ? 'full' : 'new';
-  const instant = findNextQuarterInstant(phaseName, start, phase);
-  return { phaseName, date: getWallClock(instant, timeZone).date };
+/** The true new and full moons on or after `date` in `timeZone`, without end. */
+function* generateSyzygies(date: IsoDate, timeZone: string): Generator<Syzygy, never> {
+  let instant = getMidnightInstant(date, timeZone);
+  let { phase } = getMoonIllumination(instant);
+  for (;;) {
+    const phaseName = phase < 0.5 ? 'full' : 'new';
+    instant = findNextQuarterInstant(phaseName, instant, phase);
+    phase = phaseName === 'full' ? 0.5 : 0;
+    yield { phaseName, date: getWallClock(instant, timeZone).date };
+  }
 }
 
-/** The first true new or full moon on or after `date` in `timeZone`. */
 export function findNextSyzygy(date: IsoDate, timeZone: string): Syzygy {
-  return findSyzygyAfter(getMidnightInstant(date, timeZone), timeZone);
+  return generateSyzygies(date, timeZone).next().value;
 }
 
-/** The true new and full moons from `startDate` to `endDate`, inclusive. */
+/** `endDate` is inclusive. */
 export function findSyzygies(startDate: IsoDate, endDate: IsoDate, timeZone: string): Syzygy[] {
   const syzygies = [];
-  let syzygy = findNextSyzygy(startDate, timeZone);
-  while (syzygy.date <= endDate) {
+  for (const syzygy of generateSyzygies(startDate, timeZone)) {
+    if (syzygy.date > endDate) break;
     syzygies.push(syzygy);
-    // Consecutive syzygies are more than 13 days apart, so this start is between two of them.
-    syzygy = findSyzygyAfter(new Date(addCalendarDays(syzygy.date, 12)), timeZone);
   }
   return syzygies;
 }

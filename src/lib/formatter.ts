@@ -18,7 +18,7 @@ interface DateConvention {
 }
 
 const GERMAN: DateConvention = {
-  long: 'd.\u00a0MMMM',
+  long: 'd. MMMM',
   short: 'd.\u00a0MMM',
   shortWeekdayPrefix: 'EEE, ',
   yearSuffix: ' y',

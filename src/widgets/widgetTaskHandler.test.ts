@@ -40,7 +40,7 @@ describe('content', () => {
 
   it('adds three curves in the wide widget', async () => {
     await drawWidget({}, WIDE_WIDGET);
-    expect(JSON.stringify(getDrawnTrees(2).light).match(/M-?\d+ \d+C/g)).toHaveLength(3);
+    expect(JSON.stringify(getDrawnTrees(2).light).match(/M[-\d.]+ \d+c/g)).toHaveLength(3);
   });
 
   it('uses the app language', async () => {

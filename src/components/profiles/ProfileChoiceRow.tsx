@@ -12,11 +12,11 @@ import { ChoiceRow } from '../list/ListRow';
 interface ProfileChoiceRowProps {
   /** Null is the option that follows the active profile. */
   profile: Profile | null;
-  selectedProfileId: string | null;
+  isSelected: boolean;
   onSelect: (profileId: string | null) => void;
 }
 
-export function ProfileChoiceRow({ profile, selectedProfileId, onSelect }: ProfileChoiceRowProps) {
+export function ProfileChoiceRow({ profile, isSelected, onSelect }: ProfileChoiceRowProps) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ export function ProfileChoiceRow({ profile, selectedProfileId, onSelect }: Profi
           </View>
         )
       }
-      isSelected={profileId === selectedProfileId}
+      isSelected={isSelected}
       onPress={() => onSelect(profileId)}
     />
   );

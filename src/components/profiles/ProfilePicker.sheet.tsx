@@ -43,19 +43,20 @@ export function ProfilePickerSheet({
   const { profiles } = useAppData();
   const listRef = useRef<FlatList<Profile | null>>(null);
   const [query, setQuery] = useState('');
+  const { close } = disclosure;
   const options = hasActiveOption ? [null, ...profiles] : profiles;
 
   const selectProfile = (profileId: string | null) => {
     onSelect(profileId);
     setQuery('');
-    disclosure.close();
+    close();
   };
 
   const renderOption = (profile: Profile | null) => (
     <ProfileChoiceRow
       key={profile?.id ?? ''}
       profile={profile}
-      selectedProfileId={selectedProfileId}
+      isSelected={(profile?.id ?? null) === selectedProfileId}
       onSelect={selectProfile}
     />
   );
@@ -83,7 +84,7 @@ export function ProfilePickerSheet({
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={<Caption className="p-6 text-center">{t('profiles.noMatch')}</Caption>}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={3}
       />
     </SheetFrame>
   );

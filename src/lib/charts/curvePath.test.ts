@@ -13,20 +13,20 @@ import { FULL_RANGE } from './viewport';
 /** The chart on the smallest phone, where rounding matters most. */
 const PLOT = { width: 230, height: 130, verticalInset: 10 };
 
-/** Evaluates the M, C and S commands of `path` as an SVG renderer does. Returns pixels. */
+/** Evaluates the M, c and s commands of `path` as an SVG renderer does. Returns pixels. */
 function samplePath(path) {
   const samples = [];
-  let start;
+  let start = [0, 0];
   let previousControl;
-  for (const [, command, text] of path.matchAll(/([MCS])([^MCS]+)/g)) {
+  for (const [, command, text] of path.matchAll(/([Mcs])([^Mcs]+)/g)) {
     const numbers = text
       .trim()
       .split(' ')
-      .map((number) => number / PATH_UNITS_PER_PIXEL);
+      .map((number, index) => start[index % 2] + number / PATH_UNITS_PER_PIXEL);
     const [control, end] = [numbers.slice(-4, -2), numbers.slice(-2)];
     if (command !== 'M') {
       const firstControl =
-        command === 'C' ? numbers : start.map((value, axis) => 2 * value - previousControl[axis]);
+        command === 'c' ? numbers : start.map((value, axis) => 2 * value - previousControl[axis]);
       for (const t of createRange(0, 1, 1 / 8)) {
         const [x, y] = [0, 1].map(
           (axis) =>

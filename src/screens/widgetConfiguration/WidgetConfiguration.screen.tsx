@@ -96,7 +96,7 @@ export function WidgetConfigurationScreen({
           <VirtualRow index={index} rowCount={profiles.length + 1}>
             <ProfileChoiceRow
               profile={profile}
-              selectedProfileId={config.profileId}
+              isSelected={(profile?.id ?? null) === config.profileId}
               onSelect={(profileId) => setChanges({ ...changes, profileId })}
             />
           </VirtualRow>
