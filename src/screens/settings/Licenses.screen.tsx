@@ -8,6 +8,11 @@ import { Caption, Text, Title } from '@/components/Text';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { useContentStyle } from '@/layouts/useContentStyle';
 
+/** Lets package names and URLs wrap at their separators instead of inside a word. */
+function addBreakOpportunities(text: string): string {
+  return text.replace(/[/.-](?=\w)/g, '$&\u200b');
+}
+
 export function LicensesScreen() {
   const { t } = useTranslation();
   const contentStyle = useContentStyle({ hasFooter: false });
@@ -24,8 +29,10 @@ export function LicensesScreen() {
         renderItem={({ item: { licenseName, packageNames, copyrights, terms } }) => (
           <Card className="gap-3">
             <Title>{licenseName}</Title>
-            <Text className="text-xs">{packageNames.join(', ')}</Text>
-            <Caption className="text-xs">{[...copyrights, '', terms].join('\n').trim()}</Caption>
+            <Text className="text-xs">{addBreakOpportunities(packageNames.join(', '))}</Text>
+            <Caption className="text-xs">
+              {addBreakOpportunities([...copyrights, '', terms].join('\n').trim())}
+            </Caption>
           </Card>
         )}
       />
