@@ -27,7 +27,7 @@ interface SheetFrameProps extends SheetProps {
 export function SheetFrame({
   title,
   disclosure,
-  heightRatio = 0.85,
+  heightRatio = 0.9,
   scrollableRef,
   children,
 }: SheetFrameProps) {
@@ -78,15 +78,18 @@ export function SheetFrame({
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** A sheet that scrolls if it has a `heightRatio`, the text is large or the window is short. */
-export function Sheet({ children, ...props }: SheetProps) {
+export function Sheet({ heightRatio, children, ...props }: SheetProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { isLargeText } = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const needsFullHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isLargeText;
 
-  if (!props.heightRatio && !isLargeText && !isShortWindow)
-    return <SheetFrame {...props}>{children}</SheetFrame>;
+  if (!heightRatio && !needsFullHeight) return <SheetFrame {...props}>{children}</SheetFrame>;
   return (
-    <SheetFrame {...props} scrollableRef={scrollViewRef}>
+    <SheetFrame
+      {...props}
+      heightRatio={needsFullHeight ? undefined : heightRatio}
+      scrollableRef={scrollViewRef}
+    >
       <ScrollView ref={scrollViewRef} contentContainerClassName="gap-4 px-4 pb-4">
         {children}
       </ScrollView>
