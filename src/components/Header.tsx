@@ -32,7 +32,6 @@ export function Header({ title, isRoot = false, actions }: HeaderProps) {
         <DenseText
           role="heading"
           size={isRoot ? 30 : 22}
-
           className="flex-1 pl-1 font-bold tracking-tight"
         >
           {title}

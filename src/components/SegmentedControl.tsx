@@ -34,7 +34,6 @@ export function SegmentedControl<Value extends string | number>({
           <Tabs.Trigger
             key={value}
             value={String(value)}
-
             className="min-h-11 min-w-11 grow px-0 active:opacity-60"
           >
             <DenseText

@@ -70,6 +70,10 @@ export function getCriticalKeys(dayIndex: number): PrimaryKey[] {
   return PRIMARY_KEYS.filter((key) => isCriticalDay(key, dayIndex));
 }
 
+export function hasCriticalRhythm(dayIndex: number): boolean {
+  return getCriticalKeys(dayIndex).length > 0;
+}
+
 /** The direction from `dayIndex` to the next day. */
 export function getTrend(key: RhythmKey, dayIndex: number): Trend {
   return calculateValue(key, dayIndex + 1) > calculateValue(key, dayIndex) ? 'rising' : 'falling';

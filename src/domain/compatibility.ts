@@ -1,4 +1,4 @@
-import { calculateValue, getCriticalKeys, HIGH_THRESHOLD, roundValue } from './biorhythm';
+import { calculateValue, hasCriticalRhythm, HIGH_THRESHOLD, roundValue } from './biorhythm';
 import { addCalendarDays, countDays, type IsoDate } from './calendarDate';
 import { calculateMean, calculateModulo } from './math';
 import { PERIOD_DAYS, type PeriodicKey } from './rhythms';
@@ -91,6 +91,5 @@ export function findNextSharedCriticalDate(
   secondBirthDate: IsoDate,
   startDate: IsoDate,
 ): IsoDate | null {
-  const isCritical = (dayIndex: number) => getCriticalKeys(dayIndex).length > 0;
-  return findNextSharedDate(firstBirthDate, secondBirthDate, startDate, isCritical);
+  return findNextSharedDate(firstBirthDate, secondBirthDate, startDate, hasCriticalRhythm);
 }

@@ -1,4 +1,4 @@
-import { calculateValue, getCriticalKeys, isCriticalDay, roundValue } from './biorhythm';
+import { calculateValue, hasCriticalRhythm, isCriticalDay, roundValue } from './biorhythm';
 import { addCalendarDays, countDays, type IsoDate } from './calendarDate';
 import { createRange } from './math';
 import type { MeasureKey, PeriodicKey } from './rhythms';
@@ -63,7 +63,7 @@ export function findNextCriticalDates(
 
 /** The next critical day of any primary rhythm, including `startDate`. */
 export function findNextCriticalDate(birthDate: IsoDate, startDate: IsoDate): IsoDate {
-  return findNextDate(birthDate, startDate, (dayIndex) => getCriticalKeys(dayIndex).length > 0);
+  return findNextDate(birthDate, startDate, hasCriticalRhythm);
 }
 
 export function findNextAverageExtrema(

@@ -1,4 +1,5 @@
 import rhythmIcons from '@/assets/rhythmIcons.json';
+import { CURVE_TRANSFORM } from '@/components/charts/curveProps';
 import { PRIMARY_KEYS, type PrimaryKey } from '@/domain/rhythms';
 import { createRhythmCurve } from '@/lib/charts/curve';
 import { buildCurvePath, PATH_UNITS_PER_PIXEL } from '@/lib/charts/curvePath';
@@ -36,6 +37,6 @@ export function buildChartSvg(
       <path d="M0 ${height / 2}H${width}" stroke-dasharray="3 3"/>
       <path d="M${convertDayToX(0, CHART_RANGE, width)} 4V${height - 4}"/>
     </g>
-    <g transform="scale(${1 / PATH_UNITS_PER_PIXEL})" stroke-width="${CURVE_WIDTH}">${curves.join('')}</g>
+    <g transform="${CURVE_TRANSFORM}" stroke-width="${CURVE_WIDTH}">${curves.join('')}</g>
   </svg>`;
 }

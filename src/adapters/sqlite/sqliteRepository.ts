@@ -41,9 +41,9 @@ async function updateSettings(database: Database, changes: Partial<Settings>): P
   return settings;
 }
 
-async function ensureActiveProfile(database: Database, candidate: Profile | undefined) {
+async function ensureActiveProfile(database: Database, candidate: Profile) {
   const { activeProfileId } = await readSettings(database);
-  if (activeProfileId === null && candidate) {
+  if (activeProfileId === null) {
     await updateSettings(database, { activeProfileId: candidate.id });
   }
 }
@@ -81,9 +81,12 @@ export function createSqliteRepository(openDatabase: () => Promise<Database>): R
       runTransaction(async (database) => {
         const { added, updated } = planProfileMerge(await readProfiles(database), profiles);
         await upsertProfiles(database, [...added, ...updated]);
-        await ensureActiveProfile(database, profiles[0]);
+        const storedSettings = await readSettings(database);
         const activeProfileId =
-          settingsChanges.activeProfileId ?? (await readSettings(database)).activeProfileId;
+          settingsChanges.activeProfileId ??
+          storedSettings.activeProfileId ??
+          profiles[0]?.id ??
+          null;
         await updateSettings(database, { ...settingsChanges, activeProfileId });
         return readAppData(database);
       }),

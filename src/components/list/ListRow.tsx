@@ -9,7 +9,7 @@ import { useTheme } from '@/contexts/useTheme';
 
 import { Text } from '../Text';
 
-export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   description?: string;
   /** Shown at the end of the row, or below the title with large text. */

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppearingView } from '@/components/AppearingView';
+import { CardValue } from '@/components/ContentCard';
 import { InlineValues } from '@/components/rhythms/InlineValues';
-import { Caption, DenseText, Text } from '@/components/Text';
+import { Caption, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/contexts/useFormatter';
 import { useTheme } from '@/contexts/useTheme';
@@ -33,7 +34,6 @@ export function ExtremumTiles({ birthDate, startDate, onSelectDate }: ForecastPr
           return (
             <Touchable
               key={title}
-
               onPress={() => onSelectDate(date)}
               className={`gap-1 rounded-3xl bg-surface p-3.5 shadow-surface ${isLargeText ? '' : 'flex-1'}`}
             >
@@ -41,9 +41,7 @@ export function ExtremumTiles({ birthDate, startDate, onSelectDate }: ForecastPr
                 <Icon size={15} color={colors.muted} />
                 <Caption className="shrink text-xs">{title}</Caption>
               </View>
-              <DenseText size={28} className="font-bold tabular-nums">
-                {formatValue(biorhythm.average)}
-              </DenseText>
+              <CardValue>{formatValue(biorhythm.average)}</CardValue>
               <Text className="font-medium">{formatShortWeekdayDate(date)}</Text>
               <InlineValues biorhythm={biorhythm} isCompact />
             </Touchable>
