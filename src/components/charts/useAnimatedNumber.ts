@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-const TIMING = { duration: 550, easing: Easing.out(Easing.cubic) };
+import { calculateEaseOut } from '@/lib/charts/easing';
+
+const TIMING = { duration: 550, easing: calculateEaseOut };
 
 /** A shared value that starts at 0 and animates to each `targetValue`. */
 export function useAnimatedNumber(targetValue: number): SharedValue<number> {

@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { calculateEaseOut } from '@/lib/charts/easing';
 import { convertXToDay, TAP_MAXIMUM_DISTANCE, type Viewport } from '@/lib/charts/plot';
 import {
   areLabelsStale,
@@ -26,7 +27,7 @@ interface ChartViewportOptions {
   onTouchChange: (isTouching: boolean) => void;
 }
 
-const TIMING = { duration: 400 };
+const TIMING = { duration: 400, easing: calculateEaseOut };
 
 /** The chart's viewport and the gestures that move it. Both run on the UI thread. */
 export function useChartViewport({ plotWidth, onTapDay, onTouchChange }: ChartViewportOptions) {
