@@ -17,7 +17,7 @@ test.describe('with touch input', () => {
 
   test('panning stops 30 days before today', async ({ preview }) => {
     for (let count = 0; count < 2; count += 1) await touch.performGesture([0.1], [0.9]);
-    await expect(preview.getText('13 Dec 2026 – 11 Jan')).toBeVisible();
+    await expect(preview.getText('13 Dec – 11 Jan 2027')).toBeVisible();
   });
 
   test('panning stops 269 days after today', async ({ preview }) => {
@@ -40,7 +40,7 @@ test.describe('with touch input', () => {
   test('pinching in stops at 300 days', async ({ preview }) => {
     for (let count = 0; count < 3; count += 1)
       await touch.performGesture([0.02, 0.98], [0.42, 0.58]);
-    await expect(preview.getText('13 Dec 2026 – 8 Oct')).toBeVisible();
+    await expect(preview.getText('13 Dec – 8 Oct 2027')).toBeVisible();
   });
 
   test('a tap selects the day', async ({ preview }) => {

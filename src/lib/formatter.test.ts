@@ -21,3 +21,8 @@ it.each([
 ])('formats %s with uses24HourClock %s as "%s"', (time, uses24HourClock, expected) => {
   expect(createFormatter('en', { uses24HourClock }, TODAY).formatTime(time)).toBe(expected);
 });
+
+it('ends a range across two years with the later year', () => {
+  const { formatDateRange } = createFormatter('en', { regionCode: 'GB' }, TODAY);
+  expect(formatDateRange('2026-12-13', '2027-10-08')).toBe('13 Dec – 8 Oct 2027');
+});

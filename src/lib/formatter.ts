@@ -90,11 +90,9 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
       formatWithOptionalYear(date, shortWeekdayPrefix + short),
     /** 12 Jan */
     formatDayAndMonth: (date: IsoDate) => formatDate(date, short),
-    /** 7 Jan – 5 Feb 2027 */
+    /** 13 Dec – 11 Jan 2027. No range exceeds a year, so the start needs no year. */
     formatDateRange: (startDate: IsoDate, endDate: IsoDate) =>
-      isSameYear(startDate, endDate)
-        ? `${formatDate(startDate, short)} – ${formatDate(endDate, short + yearSuffix)}`
-        : `${formatWithOptionalYear(startDate, short)} – ${formatWithOptionalYear(endDate, short)}`,
+      `${formatDate(startDate, short)} – ${formatDate(endDate, short + yearSuffix)}`,
     /** January 2027 */
     formatMonth: (date: IsoDate) => formatDate(date, 'LLLL y'),
     /** Tue */

@@ -61,7 +61,7 @@ describe('4. Chart range', () => {
   it('stops panning 30 days before today', async () => {
     await openChart();
     await panChart(5000);
-    expect(screen.getByText('13 Dec 2026 – 11 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('13 Dec – 11 Jan 2027')).toBeOnTheScreen();
   });
 
   it('stops panning 269 days after today', async () => {

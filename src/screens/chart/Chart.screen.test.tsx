@@ -17,7 +17,7 @@ describe('viewport', () => {
     await openChart();
     await panChart(10, 4000);
     await advanceTime(3000);
-    expect(screen.getByText('13 Dec 2026 – 11 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('13 Dec – 11 Jan 2027')).toBeOnTheScreen();
   });
 
   it('pinches around the focal point', async () => {
