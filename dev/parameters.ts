@@ -9,6 +9,5 @@ export const parameters = {
   settings: JSON.parse(query.get('settings') ?? '{}') as Partial<Settings>,
   fail: query.get('fail'),
   fontScale: Number(query.get('fontScale') ?? 1),
-
   frame: query.get('frame') ?? 'on',
 };

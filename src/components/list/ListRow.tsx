@@ -17,6 +17,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   /** With large text, `icon` and `prefix` give their space to the title. */
   icon?: LucideIcon;
   prefix?: ReactNode;
+  /** Identifies the row in a chart, so it stays with large text. */
+  legendSymbol?: ReactNode;
   suffix?: ReactNode;
   onPress?: () => void;
 }
@@ -27,6 +29,7 @@ export function ListRow({
   value,
   icon: Icon,
   prefix,
+  legendSymbol,
   suffix,
   onPress,
   ...accessibilityProps
@@ -45,6 +48,7 @@ export function ListRow({
     >
       {Icon && !isLargeText && <Icon size={20} color={colors.foreground} />}
       {!isLargeText && prefix}
+      {legendSymbol}
       <ListGroup.ItemContent>
         <ListGroup.ItemTitle>{title}</ListGroup.ItemTitle>
         {description && <ListGroup.ItemDescription>{description}</ListGroup.ItemDescription>}

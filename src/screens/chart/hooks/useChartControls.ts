@@ -50,7 +50,6 @@ export function useChartControls(onTouchChange: (isTouching: boolean) => void) {
     labelViewport,
     gesture,
     selectedDay,
-
     selectDay,
     zoomToSpan,
     returnToToday,

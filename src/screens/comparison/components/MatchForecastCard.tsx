@@ -75,7 +75,6 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
   const tap = Gesture.Tap()
     .withTestId('match-tap')
     .runOnJS(true)
-
     .maxDistance(TAP_MAXIMUM_DISTANCE)
     .onStart(({ x }) =>
       setSelectedDay(clampValue(convertXToDay(x, VIEWPORT, width), 0, RANGE.spanDays - 1)),
@@ -130,7 +129,7 @@ export function MatchForecastCard({ pair: { date, first, second } }: { pair: Pro
         {extremes.map(({ title: extremeTitle, day, color }) => (
           <ListRow
             key={extremeTitle}
-            prefix={<RingSymbol color={color} />}
+            legendSymbol={<RingSymbol color={color} />}
             title={extremeTitle}
             description={formatDay(day)}
             value={formatPercent(calculateMatch(day))}
